@@ -1,0 +1,10 @@
+import type { CanadaHotspot, Perimeter } from '@/models/canada/layers';
+import type { Box } from '@/models/geo/box';
+
+/** The two Canadian layers. Each answer is all that the box holds, or else a ServiceFailure. */
+export interface CanadaSource {
+  /** Those of the past 24 hours that fall to a Canadian agency. */
+  hotspots(box: Box, signal?: AbortSignal): Promise<CanadaHotspot[]>;
+  /** Those that touch the box and were last seen burning at or after `activeSince`. */
+  perimeters(box: Box, activeSince: number, signal?: AbortSignal): Promise<Perimeter[]>;
+}
