@@ -8,6 +8,7 @@ const UNDECOMPOSED: Record<string, string> = {
   ð: 'd',
   þ: 'th',
   ı: 'i',
+  ς: 'σ',
 };
 
 /** Like `fold`, but leaves spaces as they are, so that it can be applied letter by letter. */
@@ -16,7 +17,7 @@ export function foldLetters(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’ʻʼ`.]/g, '')
-    .replace(/[æœøßłđðþı]/g, (letter) => UNDECOMPOSED[letter]!)
+    .replace(/[æœøßłđðþıς]/g, (letter) => UNDECOMPOSED[letter]!)
     .replace(/[\s\-‐–—,/()]/g, ' ');
 }
 

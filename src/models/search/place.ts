@@ -1,5 +1,6 @@
 import type { Position } from '../geo/position';
 
+/** Where a place is of two kinds, the earlier one describes it better. */
 export const PLACE_KINDS = [
   'city',
   'town',
@@ -35,4 +36,13 @@ export interface Place extends Position {
   country?: string;
   /** ISO 3166 alpha-2, upper case. */
   countryAlpha2?: string;
+}
+
+export function isSettlement({ kind }: Place): boolean {
+  return kind === 'city' || kind === 'town' || kind === 'village' || kind === 'locality';
+}
+
+/** Roads, houses, shops and the like. */
+export function isStreetLevel({ kind }: Place): boolean {
+  return kind === 'road' || kind === 'address' || kind === 'other';
 }
