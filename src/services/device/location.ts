@@ -56,6 +56,7 @@ export function createLocationService(): LocationService {
     },
 
     watch(onFix, onError) {
+      let subscription: Location.LocationSubscription | undefined;
       let stopped = false;
       const report = (location: Location.LocationObject) => {
         if (!stopped) onFix(toFix(location));
@@ -63,10 +64,13 @@ export function createLocationService(): LocationService {
       const fail = () => {
         if (!stopped) onError();
       };
-      const started = Location.watchPositionAsync(WATCH_OPTIONS, report, fail).catch(fail);
+      Location.watchPositionAsync(WATCH_OPTIONS, report, fail).then((started) => {
+        if (stopped) started.remove();
+        else subscription = started;
+      }, fail);
       return () => {
         stopped = true;
-        void started.then((subscription) => subscription?.remove());
+        subscription?.remove();
       };
     },
   };
