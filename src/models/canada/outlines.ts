@@ -5,7 +5,7 @@ import { boxOfRings, lonScaleOf, polygonsOf, type Rings, spanOf } from './rings'
 import { simplifyRing, TRIANGLE } from './simplifyRing';
 import { type Box, boxesTouch } from '../geo/box';
 import { worldSize } from '../geo/mercator';
-import type { Viewport } from '../map/camera';
+import { MAX_ZOOM, type Viewport } from '../map/camera';
 import type { ScenePolygon } from '../map/scene';
 
 /** Each is a native view, like a marker. */
@@ -14,6 +14,12 @@ export const MAX_POLYGONS = 200;
 /** Screen points by which an outline may stray, at a whole zoom level and within the budget. */
 const TOLERANCE_POINTS = 1;
 
+/**
+ * A polygon that alone exceeds the budget starts no finer than this, which is true to about
+ * 20 m. Finer levels would be slow to make, only to be found too large.
+ */
+const FINEST_LEVEL_OF_GIANTS = 12;
+
 /** One polygon of a perimeter. */
 interface Part {
   key: string;
@@ -21,6 +27,7 @@ interface Part {
   rings: Rings;
   box: Box;
   span: number;
+  finestLevel: number;
   drawings: Map<number, Drawing>;
 }
 
@@ -33,6 +40,8 @@ interface Drawing {
   slack: number;
 }
 
+const countVertices = (rings: unknown[][]) => rings.reduce((sum, ring) => sum + ring.length, 0);
+
 /** Largest first. */
 function partsOf(perimeters: readonly Perimeter[]): Part[] {
   const parts = new Map<string, Part>();
@@ -43,8 +52,16 @@ function partsOf(perimeters: readonly Perimeter[]): Part[] {
       // Ids change with every fetch, so the key comes from the ground.
       let key = `perimeter:${box.west},${box.south}`;
       while (parts.has(key)) key += '+';
-      const span = spanOf(box);
-      parts.set(key, { key, perimeterId: perimeter.id, rings, box, span, drawings: new Map() });
+      parts.set(key, {
+        key,
+        perimeterId: perimeter.id,
+        rings,
+        box,
+        span: spanOf(box),
+        finestLevel:
+          countVertices(rings) > MAX_POLYGON_VERTICES ? FINEST_LEVEL_OF_GIANTS : MAX_ZOOM,
+        drawings: new Map(),
+      });
     }
   }
   return [...parts.values()].sort((a, b) => b.span - a.span);
@@ -58,7 +75,7 @@ function draw({ key, perimeterId, rings, box }: Part, level: number): Drawing {
     .slice(1)
     .filter((hole) => spanOf(boxOfRings([hole])) > tolerance)
     .map((hole) => simplifyRing(hole, lonScale, tolerance));
-  const vertices = holes.reduce((sum, hole) => sum + hole.length, outline.length);
+  const vertices = outline.length + countVertices(holes);
   const slack = (vertices - TRIANGLE) * 2 ** level;
   return { polygon: { key, perimeterId, outline, holes }, level, vertices, slack };
 }
@@ -74,7 +91,7 @@ function drawingOf(part: Part, level: number): Drawing {
 
 /** Coarsens one part at a time, so that a pan which strains the budget redraws few of them. */
 function drawWithinBudget(parts: Part[], level: number): Drawing[] {
-  const drawings = parts.map((part) => drawingOf(part, level));
+  const drawings = parts.map((part) => drawingOf(part, Math.min(level, part.finestLevel)));
   let total = drawings.reduce((sum, { vertices }) => sum + vertices, 0);
   while (total > MAX_POLYGON_VERTICES) {
     const finer = drawings.reduce((most, next) => (next.slack > most.slack ? next : most));

@@ -2,16 +2,10 @@ import pointInPolygon from 'point-in-polygon-hao';
 import polylabel from 'polylabel';
 
 import type { Perimeter } from './layers';
+import { nearestEdge } from './nearestEdge';
 import { boxOfRings, lonScaleOf, polygonsOf, type Ring, type Rings, spanOf } from './rings';
 import { type Box, boxAround, boxContains, boxesTouch } from '../geo/box';
-import {
-  distanceKm,
-  type Offset,
-  offsetBetween,
-  type Position,
-  RADIANS_PER_DEGREE,
-  wrapLongitude,
-} from '../geo/position';
+import { distanceKm, type Offset, type Position } from '../geo/position';
 
 export type NearPerimeter =
   { perimeter: Perimeter; inside: true } | { perimeter: Perimeter; inside: false; edge: Offset };
@@ -21,54 +15,6 @@ function covers({ box, geometry }: Perimeter, place: Position): boolean {
   if (!boxContains(box, place)) return false;
   const point = [place.lon, place.lat];
   return polygonsOf(geometry).some((rings) => pointInPolygon(point, rings) !== false);
-}
-
-/**
- * Searches a flat map centred on the place. Scaling each longitude at the latitude halfway to it
- * keeps distances true to a few metres in 100 km, with no trigonometry per vertex.
- */
-function nearestOnRing(ring: Ring, { lat, lon }: Position): Position {
-  const [firstLon] = ring[0]!;
-  const originLon = firstLon + wrapLongitude(lon - firstLon);
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-  const narrowing = (Math.sin(lat * RADIANS_PER_DEGREE) * RADIANS_PER_DEGREE) / 2;
-  let least = Infinity;
-  let nearestEnd = 1;
-  let nearestShare = 0;
-  let fromX = 0;
-  let fromY = 0;
-  for (let index = 0; index < ring.length; index++) {
-    const vertex = ring[index]!;
-    const toY = vertex[1] - lat;
-    const toX = (vertex[0] - originLon) * (lonScale - narrowing * toY);
-    const alongX = toX - fromX;
-    const alongY = toY - fromY;
-    // NaN for a repeated vertex, which the comparisons turn into 0.
-    const foot = -(fromX * alongX + fromY * alongY) / (alongX * alongX + alongY * alongY);
-    const share = foot > 1 ? 1 : foot > 0 ? foot : 0;
-    const x = fromX + share * alongX;
-    const y = fromY + share * alongY;
-    if (x * x + y * y < least && index > 0) {
-      least = x * x + y * y;
-      nearestEnd = index;
-      nearestShare = share;
-    }
-    fromX = toX;
-    fromY = toY;
-  }
-  const [fromLon, fromLat] = ring[nearestEnd - 1]!;
-  const [toLon, toLat] = ring[nearestEnd]!;
-  return {
-    lat: fromLat + nearestShare * (toLat - fromLat),
-    lon: fromLon + nearestShare * (toLon - fromLon),
-  };
-}
-
-function nearestEdge({ geometry }: Perimeter, place: Position): Offset {
-  return polygonsOf(geometry)
-    .flat()
-    .map((ring) => offsetBetween(place, nearestOnRing(ring, place)))
-    .reduce((nearest, next) => (next.km < nearest.km ? next : nearest));
 }
 
 const middleOf = ({ west, south, east, north }: Box): Position => ({
@@ -101,8 +47,8 @@ export function perimeterNear(
   let nearest: NearPerimeter | null = null;
   for (const { perimeter } of likeliestFirst) {
     if (!boxesTouch(reach, perimeter.box)) continue;
-    const edge = nearestEdge(perimeter, centre);
-    if (edge.km > reachKm) continue;
+    const edge = nearestEdge(polygonsOf(perimeter.geometry).flat(), centre, reachKm);
+    if (!edge) continue;
     nearest = { perimeter, inside: false, edge };
     reachKm = edge.km;
     reach = boxAround(centre, reachKm);

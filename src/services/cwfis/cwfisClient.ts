@@ -2,7 +2,7 @@ import type { CanadaHotspot, Perimeter } from '@/models/canada/layers';
 import { ServiceFailure } from '@/models/failure';
 import { type Box, splitAtDateLine } from '@/models/geo/box';
 
-import { createBreather } from '../breathe';
+import { breathe } from '../breathe';
 import type { Http } from '../http';
 import type { CanadaSource } from './canadaSource';
 import { readHotspot, readPerimeter } from './features';
@@ -19,6 +19,8 @@ interface CwfisOptions {
 interface Layer<Item> {
   /** `sortBy` goes beyond the date, or features of one pass could change places between pages. */
   parameters: { typeNames: string; propertyName?: string; count: number; sortBy: string };
+  /** How many features to read between chances for the screen to draw. */
+  slice: number;
   read(feature: unknown): Item | null;
   wanted(item: Item): boolean;
 }
@@ -57,25 +59,26 @@ export function createCwfisClient(options: CwfisOptions): CanadaSource {
       count: 20_000,
       sortBy: 'rep_date D,lat D,lon D',
     },
+    slice: 100,
     read: readHotspot,
     wanted: ({ agency }) => agency !== null && CANADIAN_AGENCIES.has(agency),
   };
 
   const perimeters: Layer<Perimeter> = {
     parameters: { typeNames: perimetersLayer, count: 500, sortBy: 'lastdate D,firstdate D,area D' },
+    slice: 1,
     read: readPerimeter,
     wanted: () => true,
   };
 
   async function load<Item>(layer: Layer<Item>, filters: string[], signal?: AbortSignal) {
-    const breathe = createBreather();
     const byContent = new Map<string, Item>();
 
     async function onFeatures(features: unknown[]) {
       let malformed = 0;
-      for (const feature of features) {
-        await breathe();
-        const item = layer.read(feature);
+      for (let index = 0; index < features.length; index++) {
+        if (index % layer.slice === 0) await breathe();
+        const item = layer.read(features[index]);
         if (!item) malformed++;
         // Exact duplicates come under different ids.
         else if (layer.wanted(item)) byContent.set(JSON.stringify({ ...item, id: null }), item);
