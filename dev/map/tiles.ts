@@ -6,6 +6,8 @@ import type { Viewport } from '@/models/map/camera';
 
 /** A tile's side in points when the map is at the tile's zoom. */
 export const TILE_SIZE = 512;
+/** Pictures overlap to the east and south, or seams would show. map.css has this number too. */
+export const PICTURE_SIZE = 514;
 
 export interface Tile {
   zoom: number;

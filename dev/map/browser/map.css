@@ -29,6 +29,11 @@
   pointer-events: none;
 }
 
+/* A drag then only slides these, and new markers do not repaint the tiles. */
+.leaflet-pane {
+  will-change: transform;
+}
+
 .leaflet-tile-pane {
   z-index: 1;
 }
@@ -47,15 +52,17 @@
 
 .leaflet-tile {
   visibility: hidden;
-  /* Closes the seams between tiles at fractional zooms. */
-  mix-blend-mode: plus-lighter;
+  /* PICTURE_SIZE in tiles.ts. */
+  min-width: 514px;
+  min-height: 514px;
 }
 
 /* Mercator ends at 85°N. Above the top row of tiles, the sea goes on. */
 .leaflet-tile:is([src$='/0/light.svg'], [src$='/0/dark.svg']) {
-  box-shadow:
-    0 -1000px var(--sea),
-    0 -512px var(--sea);
+  box-sizing: content-box;
+  margin-top: -1000px;
+  padding-top: 1000px;
+  background: linear-gradient(var(--sea) 1002px, transparent 0);
 }
 
 .leaflet-tile-loaded {
@@ -71,7 +78,7 @@
 }
 
 .leaflet-zoom-anim .map-pinned {
-  transition: translate 0.25s cubic-bezier(0, 0, 0.25, 1);
+  transition: inset 0.25s cubic-bezier(0, 0, 0.25, 1);
 }
 
 .leaflet-interactive,
@@ -87,10 +94,17 @@
 }
 
 .map-marker {
-  display: grid;
-  place-content: center;
   box-sizing: border-box;
-  white-space: nowrap;
+}
+
+/* Drawn and not written, since "1.2k" is not the name that the marker goes by. */
+.map-marker[data-text]::after {
+  content: attr(data-text);
+  display: block;
+  margin: 0 -8px;
+  text-align: center;
+  rotate: var(--upright);
+  pointer-events: none;
 }
 
 .map-scale {

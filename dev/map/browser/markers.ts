@@ -28,13 +28,13 @@ function markerElement(marker: SceneMarker, scheme: ColorScheme): HTMLElement {
   element.className = 'map-marker';
   element.style.cssText = `width: ${side}px; height: ${side}px; margin: ${-side / 2}px;
     border: ${edgeWidth}px solid ${edge}; border-radius: ${cornerRadius}px;
-    background: ${fill} padding-box; rotate: ${turnDeg}deg`;
+    background: ${fill} padding-box`;
+  if (turnDeg !== 0) element.style.cssText += `rotate: ${turnDeg}deg; --upright: ${-turnDeg}deg`;
   if (marker.kind === 'cluster') {
     const { color, fontSize } = clusterText(marker);
-    const count = element.appendChild(document.createElement('span'));
-    count.style.cssText = `font: ${fontSize}px/1 ${FONTS.bold}, sans-serif; color: ${color};
-      rotate: ${-turnDeg}deg; pointer-events: none`;
-    count.textContent = marker.text;
+    element.style.font = `${fontSize}px/${side - 2 * edgeWidth}px ${FONTS.bold}, sans-serif`;
+    element.style.color = color;
+    element.dataset.text = marker.text;
   }
   return element;
 }

@@ -18,7 +18,8 @@ export function createPinboard<Item extends Position & { key: string }>(
   function pin(entries: ReturnType<typeof copies.drawn>, zoom: number, origin: Point) {
     for (const { item, shift, drawing } of entries) {
       const { x, y } = map.project([item.lat, item.lon + shift], zoom).round();
-      drawing.style.translate = `${x - origin.x}px ${y - origin.y}px`;
+      drawing.style.left = `${x - origin.x}px`;
+      drawing.style.top = `${y - origin.y}px`;
     }
   }
 

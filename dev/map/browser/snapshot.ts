@@ -5,7 +5,15 @@ import { latToY, lonToX, worldSize } from '@/models/geo/mercator';
 import { toScreen, type Viewport } from '@/models/map/camera';
 import type { Scene, SceneCircle, SceneMarker, ScenePolygon } from '@/models/map/scene';
 
-import { picturePath, type Tile, tilePath, tilesAcross, tilesIn, type TileStyle } from '../tiles';
+import {
+  PICTURE_SIZE,
+  picturePath,
+  type Tile,
+  tilePath,
+  tilesAcross,
+  tilesIn,
+  type TileStyle,
+} from '../tiles';
 import { createPen, INKS } from './ink';
 import { drawLabel, type PlacedLabel } from './lettering';
 import { plateOf } from './markers';
@@ -15,14 +23,11 @@ type Pen = CanvasRenderingContext2D;
 async function drawTile(pen: Pen, view: Viewport, tile: Tile, address: string) {
   const image = Object.assign(new Image(), { crossOrigin: 'anonymous', src: address });
   await image.decode();
-  // Edges fall on whole pixels, or seams would show.
-  const edge = (index: number, centre: number, extent: number) => {
-    const points = extent / 2 + (index / tilesAcross(tile.zoom) - centre) * worldSize(view.zoom);
-    return Math.round(points * devicePixelRatio) / devicePixelRatio;
-  };
-  const x = (index: number) => edge(index, lonToX(view.lon), view.width);
-  const y = (index: number) => edge(index, latToY(view.lat), view.height);
-  pen.drawImage(image, x(tile.x), y(tile.y), x(tile.x + 1) - x(tile.x), y(tile.y + 1) - y(tile.y));
+  const scale = worldSize(view.zoom);
+  const x = view.width / 2 + (tile.x / tilesAcross(tile.zoom) - lonToX(view.lon)) * scale;
+  const y = view.height / 2 + (tile.y / tilesAcross(tile.zoom) - latToY(view.lat)) * scale;
+  const side = PICTURE_SIZE * 2 ** (view.zoom - tile.zoom);
+  pen.drawImage(image, x, y, side, side);
 }
 
 function paint(pen: Pen, path: Path2D, { fillColor, strokeColor, strokeWidth }: AreaLook) {

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { geoArea } from 'd3-geo';
 import type { Feature, MultiLineString, Polygon } from 'geojson';
 import { feature, mesh } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
+import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 
 import { boxContains } from '@/models/geo/box';
 
@@ -60,10 +60,12 @@ const inland = once(async () => {
   // These lie on a grid of about 3 km, which would show as steps.
   const water = (layer: typeof lakes) =>
     project(feature(topology, layer)).map(rounded).map(rounded).map(withBounds);
+  const countryOf = ({ properties }: GeometryObject) => (properties as { gu: string }).gu;
+  const inner = mesh(topology, subunits, (a, b) => a !== b && countryOf(a) === countryOf(b));
   return {
     lakes: water(lakes),
     rivers: water(rivers),
-    provinces: project(mesh(topology, subunits, (a, b) => a !== b)).map(withBounds),
+    provinces: project(inner).map(withBounds),
   };
 });
 

@@ -2,12 +2,11 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { renderAsync } from '@resvg/resvg-js';
-import { PNG } from 'pngjs';
 
 import { yToLat } from '@/models/geo/mercator';
 import { RADIANS_PER_DEGREE } from '@/models/geo/position';
 
-import { type Tile, tilesAcross } from '../tiles';
+import { PICTURE_SIZE, type Tile, TILE_SIZE, tilesAcross } from '../tiles';
 import { once } from './once';
 
 /** RGBA pixels of the whole globe, equirectangular. */
@@ -34,16 +33,19 @@ async function decode(file: string, type: string, width: number): Promise<Raster
 /** NASA's Blue Marble. */
 export const imagery = once(() => decode('earth-blue-marble.jpg', 'image/jpeg', 4096));
 
+/** Height above the sea, at about 25 m a grey level. */
+export const heights = once(() => decode('earth-topology.png', 'image/png', 2048));
+
 /** Slopes lit from the north-west, in greys. Flat ground is mid grey. */
 export const relief = once(async (): Promise<Raster> => {
-  const { width, height, pixels: heights } = await decode('earth-topology.png', 'image/png', 2048);
-  const pixels = new Uint8ClampedArray(heights.length).fill(128);
+  const { width, height, pixels: levels } = await heights();
+  const pixels = new Uint8ClampedArray(levels.length).fill(128);
   const row = width * 4;
   for (let y = 1; y < height - 1; y++) {
     const stretch = 1 / Math.max(0.4, Math.cos((90 - (180 * y) / height) * RADIANS_PER_DEGREE));
     for (let at = y * row; at < (y + 1) * row; at += 4) {
-      const eastward = (heights[at + 4]! - heights[at - 4]!) * stretch;
-      const southward = heights[at + row]! - heights[at - row]!;
+      const eastward = (levels[at + 4]! - levels[at - 4]!) * stretch;
+      const southward = levels[at + row]! - levels[at - row]!;
       const slope = eastward + southward;
       pixels[at] = 128 + (127 * slope) / (Math.abs(slope) + 30);
     }
@@ -63,15 +65,15 @@ function taps(position: number) {
   ].map((weight, index) => ({ pixel: before - 1 + index, weight: weight / 2 }));
 }
 
-/** One channel of a raster, reprojected onto a tile of `side` × `side` samples. */
+/** One channel of a raster, reprojected onto `side` × `side` samples that span a tile. */
 export function sample(raster: Raster, channel: number, tile: Tile, side: number) {
   const { width, height, pixels } = raster;
-  const inWorld = (start: number, index: number) =>
-    (start + (index + 0.5) / side) / tilesAcross(tile.zoom);
+  const step = PICTURE_SIZE / TILE_SIZE / (side - 1);
+  const inWorld = (start: number, index: number) => (start + index * step) / tilesAcross(tile.zoom);
   const columns = Array.from({ length: side }, (_, x) => taps(inWorld(tile.x, x) * width));
   const first = columns[0]![0]!.pixel;
   const line = new Float32Array(columns.at(-1)!.at(-1)!.pixel - first + 1);
-  const samples = new Uint8ClampedArray(side * side);
+  const samples = new Float32Array(side * side);
   for (let y = 0; y < side; y++) {
     line.fill(0);
     for (const { pixel, weight } of taps((0.5 - yToLat(inWorld(tile.y, y)) / 180) * height)) {
@@ -86,14 +88,4 @@ export function sample(raster: Raster, channel: number, tile: Tile, side: number
     });
   }
   return samples;
-}
-
-export function pngUri(redGreenBlue: Uint8ClampedArray[], side: number): string {
-  const png = new PNG({ width: side, height: side });
-  png.data = Buffer.alloc(side * side * 3);
-  redGreenBlue.forEach((samples, channel) => {
-    for (let at = 0; at < samples.length; at++) png.data[at * 3 + channel] = samples[at]!;
-  });
-  const rgb = { colorType: 2, inputColorType: 2, inputHasAlpha: false, filterType: 1 } as const;
-  return `data:image/png;base64,${PNG.sync.write(png, { ...rgb }).toString('base64')}`;
 }

@@ -20,8 +20,8 @@ interface Heart {
 }
 
 const KINDS = {
-  country: { prominence: 1e9, earliestZoom: 1, pointsPerLetter: 4 },
-  province: { prominence: 400_000, earliestZoom: 3, pointsPerLetter: 5.5 },
+  country: { prominence: 900_000, earliestZoom: 1, pointsPerLetter: 4 },
+  province: { prominence: 150_000, earliestZoom: 3, pointsPerLetter: 5.5 },
 };
 
 /** Points. A region this wide fills the screen, and its name no longer helps. */
@@ -62,12 +62,12 @@ export const countries = once(async () => {
 
 /** The shapes have no names, so each takes that of the province of the town nearest its heart. */
 export const provinces = once(async () => {
-  const [topology, allTowns] = await Promise.all([inlandAtlas(), towns()]);
+  const topology = await inlandAtlas();
   const names = new Map(provinceNames.map(({ code, name }) => [code, name]));
   const { features } = feature(topology, topology.objects.subunits);
   return [...new Set(features.map((shape) => shape.properties.gu))].flatMap((country) => {
     const prefix = `${toAlpha2(country)}.`;
-    const local = allTowns.filter((town) => town.province.startsWith(prefix));
+    const local = towns().filter((town) => town.province.startsWith(prefix));
     return features
       .filter((shape) => shape.properties.gu === country)
       .map(heartOf)

@@ -13,7 +13,7 @@ export const MAP_COLORS = {
   },
   dark: {
     land: PALETTES.dark.land,
-    water: '#10212C',
+    water: '#0E1C26',
     road: '#3A4043',
     country: '#6D757B',
     province: '#50575C',

@@ -27,7 +27,7 @@ export interface AreaLook {
 const SHAPES = {
   VIIRS: { side: 1, corner: 0.5, turnDeg: 0 },
   MODIS: { side: 0.94, corner: 0.28, turnDeg: 0 },
-  hotspot: { side: 0.82, corner: 0.2, turnDeg: 45 },
+  hotspot: { side: 0.86, corner: 0.2, turnDeg: 45 },
 };
 
 const { viirs, modis, canada, canadaDeep, outline } = MARK_COLORS;
@@ -71,7 +71,7 @@ export function pinPlate(kind: PinMarker['kind'], scheme: ColorScheme): Plate {
 const FIGURE_WIDTH = 0.6;
 
 export function clusterText({ source, size, text }: ClusterMarker) {
-  const fitting = (size - 8) / (text.length * FIGURE_WIDTH);
+  const fitting = (size * SHAPES[source].side - 6) / (text.length * FIGURE_WIDTH);
   return { color: COLORS[source].text, fontSize: Math.round(Math.min(8 + size / 9, fitting)) };
 }
 
