@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   userInterfaceStyle,
   extra,
   platforms: ['web'],
-  web: { name, output: 'single' },
+  web: { name, output: 'single', favicon: '../assets/identity/favicon.png' },
 };
 
 export default config;
