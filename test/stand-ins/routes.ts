@@ -1,9 +1,11 @@
 import { URL } from 'node:url';
 
 import type { Context } from './context';
+import { answerWfs } from './cwfis/wfs';
 import { answerFirmsApi, answerKeyCheck, KEY_CHECK_REFUSAL } from './firms/api';
 import { answerKeylessFile } from './firms/keyless';
-import { type Reply, textReply } from './reply';
+import { answerSearch } from './photon/api';
+import { errorPage, type Reply, textReply } from './reply';
 
 export interface Route {
   path: RegExp;
@@ -21,6 +23,8 @@ const ROUTES: Route[] = [
   },
   { path: /^\/mapserver\/mapkey_status\/?$/, answer: answerKeyCheck, overQuota: KEY_CHECK_REFUSAL },
   { path: /^\/data\/active_fire\//, answer: answerKeylessFile },
+  { path: /^\/geoserver\/public\/ows$/, answer: answerWfs },
+  { path: /^\/api\/?$/, answer: answerSearch, overloaded: errorPage(404) },
 ];
 
 /** Takes a whole address or a path. The services' paths do not clash, so the origin is ignored. */

@@ -11,3 +11,6 @@ export function exceptionReport(message: string): Reply {
 </ows:ExceptionReport>
 `);
 }
+
+/** A request that the service refuses. */
+export class WfsException extends Error {}

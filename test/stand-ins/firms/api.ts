@@ -1,12 +1,12 @@
 import type { URL } from 'node:url';
 
+import { dayOf, parseDay } from '@/models/days';
 import { type Box, WORLD } from '@/models/geo/box';
 
 import { servedCsv } from './csv';
 import { availabilityCsv, availabilityOn, isSource, SOURCES } from './sources';
 import type { Context } from '../context';
 import { jsonReply, type Reply, textReply } from '../reply';
-import { dateOfDay, type Day, dayAt, dayOfDate } from '../world/days';
 
 const AREA_PATH = /^\/api\/area\/csv\/([^/]*)\/([^/]+)\/([^/]+)\/([^/]+)(?:\/([^/]+))?\/?$/;
 const AVAILABILITY_PATH = /^\/api\/data_availability\/csv\/([^/]*)\/ALL\/?$/;
@@ -33,7 +33,7 @@ export function answerFirmsApi({ pathname }: URL, context: Context): Reply {
   if (!call) return refusal('Invalid API call.');
   const [, key, source, area = '', dayCount = '', date] = call;
   if (key !== context.mapKey) return refusal('Invalid MAP_KEY.');
-  const today = dayAt(context.now);
+  const today = dayOf(context.now);
   if (source === undefined) return textReply(availabilityCsv(today));
 
   if (!isSource(source)) return refusal('Invalid source.');
@@ -41,8 +41,8 @@ export function answerFirmsApi({ pathname }: URL, context: Context): Reply {
   if (!box) return refusal('Invalid area. Expects: [west,south,east,north].');
   if (!/^[1-5]$/.test(dayCount)) return refusal('Invalid day range. Expects [1..5].');
   const laterDays = Number(dayCount) - 1;
-  const first = date === undefined ? today - laterDays : readDate(date);
-  if (first === undefined) return refusal('Invalid date format. Expects YYYY-MM-DD.');
+  const first = date === undefined ? today - laterDays : parseDay(date);
+  if (first === null) return refusal('Invalid date format. Expects YYYY-MM-DD.');
 
   const held = availabilityOn(today)[source];
   const days = { first: Math.max(first, held.first), last: Math.min(first + laterDays, held.last) };
@@ -57,9 +57,4 @@ function readArea(text: string): Box | undefined {
   const [west, south, east, north] = edges.map(Number) as [number, number, number, number];
   const onGlobe = west >= -180 && east <= 180 && south >= -90 && north <= 90;
   return onGlobe && west < east && south < north ? { west, south, east, north } : undefined;
-}
-
-function readDate(text: string): Day | undefined {
-  const day = dayOfDate(text);
-  return !Number.isNaN(day) && dateOfDay(day) === text ? day : undefined;
 }

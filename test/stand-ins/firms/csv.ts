@@ -1,10 +1,10 @@
 import { DAY, HOUR, MINUTE } from '@/constants/time';
+import { formatDay, dayOf, parseDay, daysIn } from '@/models/days';
 import { type Box, boxContains } from '@/models/geo/box';
 
 import { type Feed, FEED_SATELLITES, type Source, SOURCES } from './sources';
 import type { Context } from '../context';
 import { rounded } from '../reply';
-import { dateOfDay, dayAt, dayOfDate, daysIn } from '../world/days';
 import { HEAT_TYPES } from '../world/fire';
 import type { Scope } from '../world/fires';
 import { type Sighting, sightingsIn } from '../world/sightings';
@@ -34,7 +34,7 @@ function columnsOf({ feed, form, days }: CsvRequest): Column[] {
   const archive = form === 'archive';
   const words = feed === 'modis' ? MODIS : VIIRS;
   const places = feed === 'modis' && archive ? { degrees: 4, other: 1 } : { degrees: 5, other: 2 };
-  const dates = daysIn(days).map(dateOfDay);
+  const dates = daysIn(days).map(formatDay);
 
   const time = ({ pass }: Sighting) => {
     const hhmm = 100 * Math.floor((pass.time % DAY) / HOUR) + (pass.time % HOUR) / MINUTE;
@@ -49,7 +49,7 @@ function columnsOf({ feed, form, days }: CsvRequest): Column[] {
     [words.fire, ({ reading }) => rounded(reading.fireKelvin, places.other)],
     ['scan', ({ pass }) => rounded(pass.scanKm, places.other)],
     ['track', ({ pass }) => rounded(pass.trackKm, places.other)],
-    ['acq_date', ({ pass }) => dates[dayAt(pass.time) - days.first]!],
+    ['acq_date', ({ pass }) => dates[dayOf(pass.time) - days.first]!],
     ['acq_time', time],
     ['satellite', ({ pass }) => (keyless ? KEYLESS_NAMES : API_NAMES)[pass.satellite.name]],
     !keyless && ['instrument', ({ pass }) => pass.satellite.instrument],
@@ -82,7 +82,7 @@ function generatedCsv(request: CsvRequest, density: number, seenBy: number): str
 function replayedCsv(request: CsvRequest, recording = headerOf(request)): string {
   const [header = '', ...rows] = recording.split(/\r?\n/);
   const names = header.split(',');
-  const dates = new Set(daysIn(request.days).map(dateOfDay));
+  const dates = new Set(daysIn(request.days).map(formatDay));
   const wanted = rows.filter((row) => {
     const fields = row.split(',');
     const field = (name: string) => fields[names.indexOf(name)] ?? '';
@@ -109,7 +109,8 @@ interface AreaCsvOptions {
 
 /** The area API's text, free of its limits on days and dates: input for benchmarks. */
 export function areaCsv({ source, box, firstDate, days, density = 1 }: AreaCsvOptions): string {
-  const first = dayOfDate(firstDate);
+  const first = parseDay(firstDate);
+  if (first === null) throw new RangeError(`Not a date: ${firstDate}`);
   const range = { first, last: first + days - 1 };
   return generatedCsv({ ...SOURCES[source], box, days: range }, density, Infinity);
 }

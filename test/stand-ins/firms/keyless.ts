@@ -1,10 +1,11 @@
 import type { URL } from 'node:url';
 
+import { dayOf } from '@/models/days';
+
 import { servedCsv } from './csv';
 import type { Feed } from './sources';
 import type { Context } from '../context';
 import { errorPage, type Reply, textReply } from '../reply';
-import { dayAt } from '../world/days';
 
 const FILE_PATH = /^\/data\/active_fire\/(.+_(?:C6_1|C2))_([A-Z]\w+)_(\d+[hd])\.csv$/;
 
@@ -41,7 +42,7 @@ export function answerKeylessFile({ pathname }: URL, context: Context): Reply {
   if (!feed || !edges || !daysBack) return errorPage(404);
 
   const [west, south, east, north] = edges;
-  const today = dayAt(context.now);
+  const today = dayOf(context.now);
   const days = { first: today - daysBack, last: today };
   const box = { west, south, east, north };
   return textReply(`${servedCsv({ feed, form: 'keyless', box, days }, context)}\n`);

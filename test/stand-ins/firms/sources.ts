@@ -1,6 +1,6 @@
 import { DAY } from '@/constants/time';
+import { formatDay, type Day, dayOf, parseDay, type DayRange } from '@/models/days';
 
-import { dateOfDay, type Day, dayAt, dayOfDate, type DayRange } from '../world/days';
 import { AQUA, NOAA_20, NOAA_21, SUOMI_NPP, TERRA } from '../world/satellites';
 
 export const FEED_SATELLITES = {
@@ -25,15 +25,19 @@ export type Source = keyof typeof SOURCES;
 
 export const isSource = (name: string): name is Source => Object.hasOwn(SOURCES, name);
 
-const SUOMI_NPP_LAST_DAY = dayOfDate('2026-11-02');
+const SUOMI_NPP_LAST_DAY = parseDay('2026-11-02')!;
 
-const since = (date: string, last: Day): DayRange => ({ first: dayOfDate(date), last });
+/** Never empty, so that a clock set before a satellite's launch still finds it in the table. */
+function since(date: string, last: Day): DayRange {
+  const first = parseDay(date)!;
+  return { first, last: Math.max(first, last) };
+}
 
 /** The days that each source holds. A range that ends before it starts holds none. */
 export function availabilityOn(today: Day): Record<Source, DayRange> {
   const date = new Date(today * DAY);
   const monthStart = (monthsAgo: number) =>
-    dayAt(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - monthsAgo));
+    dayOf(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - monthsAgo));
   // The MODIS archive ends with a month, and those of VIIRS on the 15th and the 20th.
   const modis = monthStart(2) - 1;
   const viirs = monthStart(3) + 14;
@@ -57,6 +61,6 @@ export function availabilityCsv(today: Day): string {
   };
   const rows = Object.entries({ ...availabilityOn(today), ...otherProducts })
     .filter(([, { first, last }]) => first <= last)
-    .map(([id, { first, last }]) => `${id},${dateOfDay(first)},${dateOfDay(last)}`);
+    .map(([id, { first, last }]) => `${id},${formatDay(first)},${formatDay(last)}`);
   return ['data_id,min_date,max_date', ...rows].join('\n');
 }

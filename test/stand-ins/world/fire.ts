@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@/constants/time';
+import type { Day } from '@/models/days';
 import { KM_PER_DEGREE, type Position, RADIANS_PER_DEGREE } from '@/models/geo/position';
 
-import type { Day } from './days';
 import { bell, randomFor } from './random';
 
 /** Angles here are radians, clockwise from north. */
@@ -11,7 +11,7 @@ export const FULL_TURN = 2 * Math.PI;
 export const HEAT_TYPES = { vegetation: 0, volcano: 1, industry: 2, offshore: 3 } as const;
 export type HeatType = keyof typeof HEAT_TYPES;
 
-/** One day's spread, before that day's wind. */
+/** Where one day's wind drives the head of a fire, and how far. */
 interface Run {
   heading: number;
   km: number;
@@ -42,16 +42,19 @@ export function ignite(ignition: Ignition): Fire {
   const { seed, origin, day, days, kmPerDay, heading, type, dependable } = ignition;
   const random = randomFor(seed);
   const start = day * DAY + LOCAL_IGNITION_TIME - (origin.lon / 360) * DAY;
-  const gustiness = dependable ? 0.12 : 0.5;
+  const gustiness = dependable ? 0.22 : 0.5;
   const runs: Run[] = [];
   while (runs.length < days) {
     runs.push({
-      heading: heading + 1.1 * bell(random),
+      heading: heading + 2.2 * gustiness * bell(random),
       km: kmPerDay * Math.exp(gustiness * bell(random)),
     });
   }
   return { seed, origin, type, dependable, start, end: start + days * DAY, runs };
 }
+
+/** A grass or stubble fire, or one that was soon put out. */
+export const isBrief = ({ runs }: Fire) => runs.length <= 3;
 
 /** In days. */
 export const ageAt = (fire: Fire, time: number) => (time - fire.start) / DAY;

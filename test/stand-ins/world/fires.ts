@@ -1,10 +1,10 @@
 import { DAY } from '@/constants/time';
+import { type Day, type DayRange, daysIn } from '@/models/days';
 import { type Box, boxAround, boxContains, boxesTouch, boxOf } from '@/models/geo/box';
 import { KM_PER_DEGREE } from '@/models/geo/position';
 
-import { type Day, type DayRange, daysIn } from './days';
 import { type Fire, FULL_TURN, ignite, moved } from './fire';
-import { dependableFires, fixedSources } from './fixtures';
+import { dependableFires, fixedSources, isNearJasper } from './fixtures';
 import { isOnLand } from './land';
 import { bell, type Random, randomFor, seedOf } from './random';
 import { newFiresOn, type Range, type Region, REGIONS } from './regions';
@@ -17,7 +17,7 @@ export interface Scope {
 }
 
 /** No fire spreads further than this from its origin. */
-const MAX_REACH_KM = 80;
+const MAX_REACH_KM = 60;
 /** Fires gather in districts, and a region's districts change this often. */
 const DISTRICT_DAYS = 6;
 const DISTRICTS_PER_REGION = 90;
@@ -48,7 +48,7 @@ function firesLitOn(day: Day, region: Region, regionSeed: number, scope: Omit<Sc
     const random = randomFor(regionSeed, day, index);
     const district = Math.floor(DISTRICTS_PER_REGION * random() ** 1.5);
     const origin = siteIn(region, randomFor(regionSeed, spell, district), random);
-    if (!boxContains(scope.box, origin) || !isOnLand(origin)) continue;
+    if (!boxContains(scope.box, origin) || !isOnLand(origin) || isNearJasper(origin)) continue;
     const severity = random() ** 1.4;
     fires.push(
       ignite({

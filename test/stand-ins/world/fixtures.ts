@@ -1,6 +1,7 @@
+import { type DayRange, daysIn } from '@/models/days';
+import { boxAround, boxContains } from '@/models/geo/box';
 import { type Position, RADIANS_PER_DEGREE } from '@/models/geo/position';
 
-import { type DayRange, daysIn } from './days';
 import { type Fire, FULL_TURN, type HeatType, ignite, moved } from './fire';
 import { spotAt } from './front';
 import { seedOf } from './random';
@@ -11,7 +12,7 @@ const HALLS_GAP: Position = { lat: -37.137, lon: 142.519 };
 
 /** Each wider ring around Jasper (25, 50 and 100 km) takes in more fires. */
 const ALWAYS_BURNING = [
-  { near: JASPER, km: 15, bearingDeg: 150, kmPerDay: 0.45 },
+  { near: JASPER, km: 16.5, bearingDeg: 150, kmPerDay: 0.42 },
   { near: JASPER, km: 40, bearingDeg: 40, kmPerDay: 0.2 },
   { near: JASPER, km: 68, bearingDeg: 280, kmPerDay: 0.3 },
   { near: JASPER, km: 88, bearingDeg: 115, kmPerDay: 0.1 },
@@ -21,8 +22,8 @@ const ALWAYS_BURNING = [
 
 /** Each fire is well grown before the one that it follows goes out. */
 const RELIT_EVERY_DAYS = 14;
-const BURNS_FOR_DAYS = 22;
-/** Successive fires take turns among these sites, so that two never share ground. */
+const BURNS_FOR_DAYS = 23;
+/** Successive fires take turns among these sites, so that no two burn the same ground at once. */
 const SITE_OFFSETS_DEG = [-45, 0, 45];
 
 const FIXED_SOURCES: [type: HeatType, lat: number, lon: number][] = [
@@ -42,6 +43,11 @@ const FIXED_SOURCES: [type: HeatType, lat: number, lon: number][] = [
   ['offshore', 19.42, -92.06], // Bay of Campeche platforms
   ['offshore', 56.55, 3.21], // Ekofisk platforms
 ];
+
+const JASPER_SURROUNDINGS = boxAround(JASPER, 45);
+
+/** No chance fire starts here, so the one nearest the town is always the dependable one. */
+export const isNearJasper = (position: Position) => boxContains(JASPER_SURROUNDINGS, position);
 
 export function dependableFires({ first, last }: DayRange): Fire[] {
   return daysIn({ first: first - BURNS_FOR_DAYS, last: last + 1 })

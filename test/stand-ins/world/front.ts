@@ -14,6 +14,8 @@ const TERRAIN_WAVELENGTHS_KM = [0.9, 2.1, 4.7, 11];
 const TERRAIN_ROUGHNESS = 0.085;
 /** A fire throws embers once it has run this far, and they land this far ahead of it. */
 const SPOTTING_KM = 1.5;
+/** Roughly where a day's burning stretches of front lie, in radians from the head. */
+const STRETCH_ANGLES = [0, 0.2, -0.6, 0.9, -1.5, 2.2];
 
 export function spotAt(angle: number, km: number): Spot {
   return { east: km * Math.sin(angle), north: km * Math.cos(angle) };
@@ -32,10 +34,13 @@ export function reachKm({ runs }: Fire, angle: number, age: number): number {
 
 /** Bends even ground by shears alone. They never fold it, so what was inside a front stays inside. */
 export function overTerrain({ seed }: Fire, { east, north }: Spot): Spot {
+  // Each fire has its own grain. Every wave is nil at the origin, so that stays put.
+  const eastGrain = (seed & 1 ? FULL_TURN : -FULL_TURN) * (0.7 + (seed % 53) / 100);
+  const northGrain = (seed & 2 ? FULL_TURN : -FULL_TURN) * (0.7 + (seed % 59) / 100);
   for (const wavelength of TERRAIN_WAVELENGTHS_KM) {
     const height = TERRAIN_ROUGHNESS * wavelength;
-    east += height * Math.sin((FULL_TURN * north + (seed % 1009)) / wavelength);
-    north += height * Math.sin((FULL_TURN * east + (seed % 997)) / wavelength);
+    east += height * Math.sin((eastGrain * north) / wavelength);
+    north += height * Math.sin((northGrain * east) / wavelength);
   }
   return { east, north };
 }
@@ -52,17 +57,19 @@ export function spotFireOf(fire: Fire, age: number): Spot | undefined {
 export function flamesOf(fire: Fire, age: number, visibleShare: number, random: Random): Spot[] {
   const day = Math.floor(age);
   const { heading, km } = fire.runs[day]!;
-  const today = randomFor(fire.seed, day);
-  const stretches = [0, 0, 0.5, 0.8, 1.2, 2].map((spread) => heading + spread * bell(today));
-  const spotFire = spotFireOf(fire, age);
+  // The faster and the longer a front, the more of it is alight.
   const vigour = 0.7 + km * (5 + 7 * reachKm(fire, heading, day + 1) ** 0.9);
   const count = Math.floor(vigour * visibleShare + random());
+  if (count === 0) return [];
 
+  const today = randomFor(fire.seed, day);
+  const stretches = STRETCH_ANGLES.map((angle) => heading + angle * (0.3 + today()));
   const flames: Spot[] = [];
   while (flames.length < count) {
     const angle = stretches[flames.length % stretches.length]! + 0.2 * bell(random);
     const daysAlight = Math.min(age, 3) * random() ** 3;
     flames.push(spotAt(angle, reachKm(fire, angle, age - daysAlight) + 0.2 * bell(random)));
   }
-  return spotFire && count > stretches.length ? [...flames, spotFire] : flames;
+  const spotFire = count > stretches.length && spotFireOf(fire, age);
+  return spotFire ? [...flames, spotFire] : flames;
 }

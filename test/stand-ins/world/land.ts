@@ -51,8 +51,11 @@ function maskOf(rings: Vertex[][]): (position: Position) => boolean {
     }
   }
   return ({ lat, lon }) => {
-    const line = crossings.get(Math.round(lat * SCAN_LINES_PER_DEGREE)) ?? [];
-    return line.reduce((inside, crossing) => (crossing < lon ? !inside : inside), false);
+    let inside = false;
+    for (const crossing of crossings.get(Math.round(lat * SCAN_LINES_PER_DEGREE)) ?? []) {
+      if (crossing < lon) inside = !inside;
+    }
+    return inside;
   };
 }
 

@@ -25,7 +25,7 @@ export function readingOf(pass: Pass, rank: number, firePixels: number, random: 
       confidence: Math.min(100, Math.round(102 * rank ** 0.45 + 4 * random())),
       fireKelvin: Math.min(MODIS_SATURATION_KELVIN, (daytime ? 308 : 300) + 11 * heat),
       groundKelvin,
-      megawatts: (daytime ? 12 : 9) * heat * scanKm * trackKm,
+      megawatts: (daytime ? 9 : 7) * heat * scanKm * trackKm,
     };
   }
   // High means saturated. Low means possible sun glint, so it is never given at night.

@@ -1,6 +1,5 @@
+import type { Day } from '@/models/days';
 import type { Position } from '@/models/geo/position';
-
-import type { Day } from './days';
 
 export type Range = readonly [low: number, high: number];
 
@@ -24,7 +23,7 @@ export interface Region {
 
 const FOREST: Fuel = { days: [2, 26], kmPerDay: [0.08, 1.3] };
 const GRASS: Fuel = { days: [1, 3], kmPerDay: [0.1, 0.9] };
-const STUBBLE: Fuel = { days: [1, 1], kmPerDay: [0.05, 0.3] };
+const STUBBLE: Fuel = { days: [1, 1], kmPerDay: [0.1, 0.4] };
 
 type LatLon = [lat: number, lon: number];
 
@@ -42,12 +41,12 @@ function belt(
 
 export const REGIONS: Region[] = [
   // Unlike the real Canada, this one burns all winter: it is the first map that anybody sees.
-  belt(FOREST, [49.6, -118], [56, -126], 230, 8, [2.4, 3.6]), // Interior British Columbia
-  belt(FOREST, [57.5, -121], [54.5, -97], 320, 6, [3, 4.6]), // Boreal plains
-  belt(FOREST, [63.5, -124], [60, -107], 300, 7.5, [2, 3.6]), // Northwest Territories
-  belt(FOREST, [61.5, -131], [65, -139], 220, 7, [0.7, 1.2]), // Yukon
-  belt(FOREST, [52.5, -95], [48, -81], 240, 7, [1.3, 2]), // Northern Ontario
-  belt(FOREST, [50, -77], [53, -63], 280, 6.5, [1.2, 2]), // Quebec and Labrador
+  belt(FOREST, [49.6, -118], [56, -126], 230, 8, [1.3, 2.6]), // Interior British Columbia
+  belt(FOREST, [57.5, -121], [54.5, -97], 320, 6, [1.7, 3.4]), // Boreal plains
+  belt(FOREST, [63.5, -124], [60, -107], 300, 7.5, [1.1, 2.6]), // Northwest Territories
+  belt(FOREST, [61.5, -131], [65, -139], 220, 7, [0.5, 1]), // Yukon
+  belt(FOREST, [52.5, -95], [48, -81], 240, 7, [1.1, 1.8]), // Northern Ontario
+  belt(FOREST, [50, -77], [53, -63], 280, 6.5, [1.1, 1.8]), // Quebec and Labrador
   belt(STUBBLE, [52.5, -113], [49.8, -98], 180, 10, [5, 14]), // Prairies
   belt(STUBBLE, [45, -78], [46, -63], 140, 5, [2, 5]), // St Lawrence and the Maritimes
 
@@ -61,6 +60,7 @@ export const REGIONS: Region[] = [
   belt(STUBBLE, [22.6, -82], [18.7, -70], 100, 3, [8, 50]), // Greater Antilles
 
   belt(GRASS, [4, -73], [8.5, -63], 340, 2, [10, 230]), // Llanos
+  belt(STUBBLE, [0, -79], [-15, -72], 220, 9.5, [12, 80]), // Ecuador and Peru
   belt(GRASS, [-11, -68], [-5, -47], 520, 9, [15, 420]), // Southern Amazon
   belt(GRASS, [-19, -50], [-5, -41], 560, 9.7, [25, 340]), // Cerrado and Caatinga
   belt(FOREST, [-14, -65], [-19, -57], 300, 9, [0.1, 6]), // Chiquitania and Pantanal
@@ -70,11 +70,13 @@ export const REGIONS: Region[] = [
   belt(FOREST, [41.5, -8], [38.5, -2], 220, 8, [0.1, 1.6]), // Iberia
   belt(FOREST, [41, 14], [37.5, 32], 300, 8, [0.1, 3]), // Italy, Greece and Anatolia
   belt(STUBBLE, [46, 1], [49, 22], 460, 4, [10, 35]), // Central Europe
+  belt(STUBBLE, [53, -6], [62, 27], 280, 5, [12, 30]), // Ireland to Finland
   belt(STUBBLE, [46, 25], [52, 55], 450, 8, [8, 220]), // Black Sea steppe
   belt(GRASS, [51, 58], [54, 88], 400, 4.5, [0, 110]), // Kazakh steppe
   belt(FOREST, [59, 95], [65, 145], 620, 7.3, [0, 14]), // Siberia
   belt(STUBBLE, [37, 38], [30, 51], 240, 6.5, [20, 90]), // Fertile Crescent
 
+  belt(STUBBLE, [33, -7], [36, 10], 160, 7.5, [12, 50]), // Maghreb
   belt(GRASS, [12, -14], [8.5, 10], 430, 12.7, [3, 430]), // West Africa
   belt(GRASS, [7.5, 12], [8, 36], 450, 12.8, [5, 760]), // Cameroon to Ethiopia
   belt(GRASS, [-9, 15], [-11, 31], 640, 7.5, [8, 1050]), // Angola, Congo and Zambia
@@ -87,6 +89,8 @@ export const REGIONS: Region[] = [
   belt(GRASS, [23, 94], [13, 106], 400, 3, [5, 620]), // Indochina
   belt(STUBBLE, [24, 108], [36, 116], 460, 2, [40, 170]), // Eastern China
   belt(STUBBLE, [43, 123], [50, 131], 330, 4, [4, 320]), // Manchuria and Amur
+  belt(STUBBLE, [35, 127], [37, 141], 200, 3.5, [20, 70]), // Korea and Japan
+  belt(STUBBLE, [17, 121], [7, 125], 140, 4, [12, 90]), // Philippines
   belt(GRASS, [0, 101], [-2.5, 116], 360, 9, [15, 190]), // Sumatra and Borneo
 
   belt(GRASS, [-16.5, 124], [-16, 145], 440, 9.5, [22, 220]), // Northern Australia
@@ -94,6 +98,7 @@ export const REGIONS: Region[] = [
   belt(GRASS, [-21, 147], [-31, 151], 280, 10, [10, 45]), // Queensland and New England
   belt(FOREST, [-31, 152], [-38, 146], 170, 1, [0.7, 2.5]), // Southeastern Australia
   belt(FOREST, [-31, 116.5], [-33.5, 121], 200, 1, [0.4, 1.2]), // Southwestern Australia
+  belt(STUBBLE, [-45.5, 169], [-38, 176], 110, 3, [8, 24]), // New Zealand
 ];
 
 const DAYS_PER_YEAR = 365.2425;

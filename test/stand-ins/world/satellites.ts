@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@/constants/time';
+import { type Day, dayOf } from '@/models/days';
 import { KM_PER_DEGREE, type Position, RADIANS_PER_DEGREE } from '@/models/geo/position';
 
-import { type Day, dayAt } from './days';
 import { FULL_TURN } from './fire';
 
 export type Instrument = 'MODIS' | 'VIIRS';
@@ -20,6 +20,7 @@ export const AQUA = satellite('Aqua', 'MODIS', 14.2, 0.6);
 export const SUOMI_NPP = satellite('S-NPP', 'VIIRS', 13.4, 0.25);
 export const NOAA_20 = satellite('NOAA-20', 'VIIRS', 13.4, 0.5);
 export const NOAA_21 = satellite('NOAA-21', 'VIIRS', 13.4, 0);
+export const FLYING = [TERRA, AQUA, NOAA_20, NOAA_21];
 
 function satellite(
   name: Satellite['name'],
@@ -72,7 +73,7 @@ export function passesOver({ lat, lon }: Position, satellite: Satellite, day: Da
       const overhead = (localDay - lon / 360) * DAY + localHour * HOUR;
       const firstLap = Math.ceil((overhead - timeInSwath - lapOffset) / lapTime);
       for (let at = firstLap * lapTime + lapOffset; at < overhead + timeInSwath; at += lapTime) {
-        if (dayAt(at) !== day) continue;
+        if (dayOf(at) !== day) continue;
         const offNadir = Math.abs(at - overhead) / timeInSwath;
         const { scanKm, trackKm } = pixelSize(satellite.instrument, offNadir);
         passes.push({

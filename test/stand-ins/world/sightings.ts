@@ -1,9 +1,9 @@
 import { MINUTE } from '@/constants/time';
+import { type Day, daysIn } from '@/models/days';
 import { boxContains } from '@/models/geo/box';
 import type { Position } from '@/models/geo/position';
 
-import { type Day, daysIn } from './days';
-import { ageAt, type Fire, moved } from './fire';
+import { ageAt, type Fire, isBrief, moved } from './fire';
 import { firesIn, type Scope } from './fires';
 import { flamesOf, overTerrain, type Spot } from './front';
 import { isOnLand } from './land';
@@ -23,9 +23,10 @@ const CLOUD_COVER = 0.14;
 const CLOUD_SIZE_DEGREES = 3;
 /** Fires die down after dark, and those that last only a few days nearly go out. */
 const NIGHT_SHARE = { lasting: 0.75, brief: 0.2 };
-const BRIEF_DAYS = 3;
 /** MODIS misses most of the small flames that VIIRS finds. */
 const INSTRUMENT_SHARE = { MODIS: 0.22, VIIRS: 1 };
+/** The first pixels of a dependable fire are a hot, a faint and a middling one. */
+const DEPENDABLE_RANKS = [0.94, 0.04, 0.4];
 
 /** In the order in which they were seen. */
 export function sightingsIn(scope: Scope, satellites: Satellite[]): Sighting[] {
@@ -56,7 +57,7 @@ function isCloudy({ lat, lon }: Position, day: Day): boolean {
 
 function visibleShare(fire: Fire, { satellite, daytime }: Pass): number {
   if (fire.dependable) return 1;
-  const brief = fire.type === 'vegetation' && fire.runs.length <= BRIEF_DAYS;
+  const brief = fire.type === 'vegetation' && isBrief(fire);
   const timeShare = daytime ? 1 : NIGHT_SHARE[brief ? 'brief' : 'lasting'];
   return INSTRUMENT_SHARE[satellite.instrument] * timeShare;
 }
@@ -70,7 +71,7 @@ function observe(fire: Fire, pass: Pass): Sighting[] {
     .map(({ east, north }) => moved(fire.origin, east, north))
     .filter((position) => fire.type !== 'vegetation' || isOnLand(position))
     .map((position, index, { length }) => {
-      const rank = fire.dependable && length > 1 ? 0.97 - (0.95 * index) / (length - 1) : random();
+      const rank = (fire.dependable && DEPENDABLE_RANKS[index]) || random();
       return { position, fire, pass, reading: readingOf(pass, rank, length, random) };
     });
 }
