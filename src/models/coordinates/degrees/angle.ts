@@ -20,8 +20,7 @@ export interface Angle {
   hemisphere?: Hemisphere;
 }
 
-/** People with no degree or seconds key use an apostrophe for those too. */
-const UNITS_BY_PART: Unit[][] = [['degree', 'minute'], ['minute'], ['second', 'minute']];
+const UNITS: Unit[] = ['degree', 'minute', 'second'];
 
 export const degreesOf = ({ parts }: Angle) => parts[0]!;
 export const decimalsOf = ({ parts }: Angle) => parts.at(-1)?.decimals ?? 0;
@@ -43,8 +42,8 @@ function withMarker(angle: Angle, tokens: Token[]): Angle | undefined {
 function withPart(angle: Angle, tokens: Token[]): Angle | undefined {
   const { parts, marks, end } = angle;
   const part = tokens[end];
-  const units = UNITS_BY_PART[parts.length];
-  if (part?.kind !== 'number' || !units || decimalsOf(angle) > 0) return undefined;
+  const unit = UNITS[parts.length];
+  if (part?.kind !== 'number' || !unit || decimalsOf(angle) > 0) return undefined;
   const isSubdivision = parts.length > 0;
   if (isSubdivision && (part.sign === 'minus' || part.sign === 'plus')) return undefined;
 
@@ -53,7 +52,8 @@ function withPart(angle: Angle, tokens: Token[]): Angle | undefined {
     if (isSubdivision && part.wholeDigits > 2) return undefined;
     return { ...angle, end: end + 1, parts: [...parts, part] };
   }
-  if (!units.includes(mark.unit)) return undefined;
+  // People with no degree or seconds key use an apostrophe for those too.
+  if (mark.unit !== unit && mark.text !== "'") return undefined;
   return { ...angle, end: end + 2, parts: [...parts, part], marks: [...marks, mark.text] };
 }
 

@@ -2,20 +2,34 @@ import { invalid } from '../outcomes';
 import type { Query } from '../query';
 import { axisOf, degreesOf, type Angle } from './angle';
 import { cluesIn, CONVINCING } from './evidence';
-import type { Parse } from './pairs';
+import type { Parse } from './pair';
 import type { Token } from './tokenise';
 import { beginsTerm } from './vocabulary';
 
-/** Parts run together, or projected metres: "524851N", "5248.8", "5281437, -11820561". */
-const LONG_NUMBERS =
-  /^\d{4}(?:\.\d|\d\d(?:\.\d| ?[NS]\b|[NS]\d)|[NS] ?\d{4,5}$)|\d{6}(?:\.\d{1,9})?[ ,;]+-?\d{7}/i;
+/** Numbers too large for degrees that are coordinates all the same. */
+const LONG_NUMBERS = [
+  // Parts run together: "5248.8", "524851N", "5248N118".
+  /^\d{4}(?:\d\d)?\.\d|^\d{6} ?[NS](?![a-z])|^\d{4}[NS]\d{1,5}$/i,
+  // Lost points, or a projection's metres: "5281437, -11820561".
+  /\d{6}(?:\.\d{1,9})?[ ,;]{1,3}-?\d{7}/,
+];
 
-/** "52 48" has no clue but its shape. */
+/** "52 48" has no clue but its shape, which "N1 9" and "114 55", both postcodes, lack. */
 function isBareLatitude(angle: Angle): boolean {
-  const minutes = angle.parts[1];
-  const isInRange =
-    degreesOf(angle).value <= 90 && minutes?.wholeDigits === 2 && minutes.value < 60;
-  return angle.start === 0 && isInRange && axisOf(angle) !== 'lon';
+  const [, minutes, seconds] = angle.parts;
+  if (angle.start > 0 || !minutes || axisOf(angle) === 'lon') return false;
+  const isInRange = degreesOf(angle).value <= 90 && minutes.value < 60;
+  return isInRange && (minutes.wholeDigits === 2 || seconds !== undefined);
+}
+
+function hasBothHalves({ tokens, angles }: Parse): boolean {
+  const convincing = angles.flat().filter((angle) => cluesIn(angle) >= CONVINCING);
+  const first = convincing[0] && angles[convincing[0].start]!.at(-1)!;
+  const endsValue = (token?: Token) => token?.kind === 'number' || token?.kind === 'unit';
+  const closingLetters = tokens.filter(
+    ({ kind }, index) => kind === 'hemisphere' && endsValue(tokens[index - 1]),
+  );
+  return closingLetters.length > 1 || convincing.some(({ start }) => first && start >= first.end);
 }
 
 /** The index of the last word, or -1. One that may yet become "North" or "minutes" doesn't count. */
@@ -26,19 +40,15 @@ function lastWordIndex(tokens: Token[]): number {
 }
 
 /** For text with no readable pair: does it give a position away all the same? */
-export function readFragments(text: string, { tokens, angles }: Parse): Query | undefined {
-  const all = angles.flat();
-  const convincing = all.filter((angle) => cluesIn(angle) >= CONVINCING);
-  const lastWord = lastWordIndex(tokens);
-  const firstEnd = angles[convincing[0]?.start ?? 0]?.at(-1)?.end ?? 0;
-  if (convincing.some(({ start }) => start >= firstEnd)) return invalid('unreadable');
-
+export function readFragments(text: string, parse: Parse): Query | undefined {
+  const lastWord = lastWordIndex(parse.tokens);
   // Less is needed at the end of the text, where typing goes on, and least with no words at all.
-  const isBegun = (angle: Angle) =>
+  const isTelling = (angle: Angle) =>
     lastWord < 0
       ? cluesIn(angle) > 0 || isBareLatitude(angle)
-      : angle.start > lastWord && cluesIn(angle) >= CONVINCING - 1;
-  return convincing.length > 0 || all.some(isBegun) || LONG_NUMBERS.test(text)
-    ? invalid('incomplete')
-    : undefined;
+      : cluesIn(angle) >= (angle.start > lastWord ? CONVINCING - 1 : CONVINCING);
+  const isCoordinate =
+    parse.angles.flat().some(isTelling) || LONG_NUMBERS.some((numbers) => numbers.test(text));
+  if (!isCoordinate) return undefined;
+  return invalid(hasBothHalves(parse) ? 'unreadable' : 'incomplete');
 }

@@ -1,12 +1,16 @@
-import { combine } from '../outcomes';
+import { combine, invalid, readingsOf } from '../outcomes';
 import type { Query, QueryContext } from '../query';
 import { anglesAt, axisOf, degreesOf, type Angle } from './angle';
 import { cluesIn } from './evidence';
+import { findPairs } from './findPairs';
 import { readFragments } from './fragments';
-import { findPairs, type Pair, type Parse } from './pairs';
+import type { Pair, Parse } from './pair';
 import { resolvePair } from './resolvePair';
 import { rewrite } from './rewrite';
-import { LEXERS, tokenise } from './tokenise';
+import { tokenise } from './tokenise';
+
+/** "52,8" is a whole position, or the start of one with a decimal comma. */
+const TIGHT_PAIR = /^-?\d\d?,\d{1,3}$/;
 
 /** Plain numbers that fail as a position are a street grid's ("1200 N 400 W") or roads ("E6 E18"). */
 function mayBeStreets({ first, second }: Pair): boolean {
@@ -38,14 +42,12 @@ function readPair(pair: Pair, parse: Parse, context: QueryContext): Query | unde
 
 /** Latitude and longitude in degrees, with or without minutes and seconds, anywhere in the text. */
 export function readDegrees(text: string, context: QueryContext): Query | undefined {
-  const plain = rewrite(text);
-  let fragment: Query | undefined;
-  for (const lexer of LEXERS) {
-    const tokens = tokenise(plain, lexer);
-    const parse = { tokens, angles: tokens.map((_, index) => anglesAt(tokens, index)) };
-    const outcome = combine(findPairs(parse).map((pair) => readPair(pair, parse, context)));
-    if (outcome) return outcome;
-    fragment ??= readFragments(plain, parse);
+  if (TIGHT_PAIR.test(text)) {
+    return invalid('incomplete', readingsOf(readDegrees(text.replace(',', ', '), context)));
   }
-  return fragment;
+  const plain = rewrite(text);
+  const tokens = tokenise(plain);
+  const parse = { tokens, angles: tokens.map((_, index) => anglesAt(tokens, index)) };
+  const outcomes = findPairs(parse).map((pair) => readPair(pair, parse, context));
+  return combine(outcomes) ?? readFragments(plain, parse);
 }

@@ -3,7 +3,7 @@ import { homeFirst, invalid, located } from '../outcomes';
 import type { Query, QueryContext, QueryProblem, Reading, ReadingVariant } from '../query';
 import { axisOf, type Angle } from './angle';
 import { directionOf, type Direction } from './direction';
-import { isLongitudeFirst, type Pair } from './pairs';
+import { isLongitudeFirst, type Pair } from './pair';
 
 const sizeOf = ({ parts }: Angle) =>
   parts.reduce((sum, { value }, index) => sum + value / 60 ** index, 0);
@@ -58,12 +58,11 @@ export function resolvePair(pair: Pair, context: QueryContext): Query {
   const readings = signedReadings(sizeOf(latitude), sizeOf(longitude), north, east);
   const typed = readings[0]!;
   const isOrderAssumed = !axisOf(first) && !axisOf(second);
-  const swapped = isOrderAssumed
-    ? [reading(typed.lon, typed.lat, 'swapped')].filter(isOnEarth)
-    : [];
+  const hasLetters = Boolean(first.hemisphere ?? second.hemisphere);
+  const swapped = hasLetters ? [] : [reading(typed.lon, typed.lat, 'swapped')].filter(isOnEarth);
 
   if (Math.abs(typed.lat) > 90) {
-    return swapped.length > 0 ? invalid('swapped', swapped) : invalid('latitude-range');
+    return invalid(isOrderAssumed && swapped.length > 0 ? 'swapped' : 'latitude-range', swapped);
   }
   if (Math.abs(typed.lon) > 180) {
     // Weather and ocean data count longitude eastward, from 0 to 360.
@@ -76,6 +75,6 @@ export function resolvePair(pair: Pair, context: QueryContext): Query {
   const problem = hasCrossedLabels ? 'swapped' : (north.problem ?? east.problem);
   if (problem) return invalid(problem, choices);
   if (context.isNearHome(choices[0]!)) return located(choices);
-  const slips = [...withLostSigns(typed, north, east), ...swapped];
+  const slips = [...withLostSigns(typed, north, east), ...(isOrderAssumed ? swapped : [])];
   return located([...choices, ...slips.filter((slip) => context.isNearHome(slip))]);
 }

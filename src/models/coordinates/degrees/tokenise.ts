@@ -20,18 +20,13 @@ export type Token = (Term | Numeral) & {
   touches?: 'previous' | 'next';
 };
 
-/** Letters of any script, but no symbols or emoji. Inner marks keep the s of "it's" from being south. */
+/** Of any script, but no symbols or emoji. */
 const LETTERS = /[a-z\u00c0-\u1fff\u3040-\ud7ff]+/;
-const lexer = (number: RegExp) =>
-  pattern('gi')`([-+] ?)?(${number})|${LETTERS}(?:['.]${LETTERS})*\.?|[!-~°«»]`;
-
-/** The ways to write a decimal mark, in the order to try them. */
-export const LEXERS = [
-  lexer(/\d+(?:(?:\.\d+)+|,\d+(?!\.?\d))?|\.\d+/),
-  lexer(/\d+(?:\.\d+)*/),
-  // Phone keyboards put a space after a point.
-  lexer(/\d+(?:\. ?\d{3,})?/),
-];
+/** Inner marks keep the s of "it's" and "U.S." from being south. */
+const WORD = pattern('i')`${LETTERS}(?:['.]${LETTERS})*\.?`;
+/** A comma between digits is a decimal mark, unless either side has a point of its own. */
+const NUMBER = /\d+(?:(?:\.\d+)+|,\d+(?!\.?\d))?|\.\d+/;
+const LEXEME = pattern('gi')`([-+] ?)?(${NUMBER})|${WORD}|[!-~°«»]`;
 
 function signOf(written: string | undefined, before: string): Sign | undefined {
   if (!written) return undefined;
@@ -66,21 +61,22 @@ function termAfter(tokens: Token[], text: string): Term {
   const previous = tokens.at(-1);
   const beforeThat = tokens.at(-2);
   if (previous?.kind === 'number') {
-    const isSeconds = /^(m|mn|min) s$|^M S$/.test(`${beforeThat?.text} ${text}`);
+    const isSeconds = /^((m|mn|min)\.? s|M S)\.?$/.test(`${beforeThat?.text} ${text}`);
     return isSeconds ? { kind: 'unit', unit: 'second' } : term;
   }
-  // Of a heading such as "lon/lat", the first label tells the order.
-  const isHeading =
-    term.kind === 'label' &&
-    (previous?.kind === 'separator' ? beforeThat : previous)?.kind === 'label';
+  // Of a heading such as "lon/lat", only the first label is kept: it tells the order.
+  const isInHeading =
+    previous?.kind === 'label' &&
+    (term.kind === 'label' || term.kind === 'separator') &&
+    (!beforeThat || beforeThat.kind === 'word' || beforeThat.kind === 'separator');
   const isFrenchVerb = text === 'est' && previous?.kind !== 'unit';
-  return term.kind === 'unit' || isHeading || isFrenchVerb ? { kind: 'filler' } : term;
+  return term.kind === 'unit' || isInHeading || isFrenchVerb ? { kind: 'filler' } : term;
 }
 
-export function tokenise(text: string, lexeme: RegExp): Token[] {
+export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   let openQuote: string | undefined;
-  for (const { 0: written, 1: sign, 2: digits, index } of text.matchAll(lexeme)) {
+  for (const { 0: written, 1: sign, 2: digits, index } of text.matchAll(LEXEME)) {
     const before = text.substring(index - 2, index);
     if (digits) {
       tokens.push(numeral(digits, signOf(sign, before)));

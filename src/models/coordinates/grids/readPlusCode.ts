@@ -6,6 +6,7 @@ import type { Query, Reading } from '../query';
 
 const DIGIT = /[2-9CFGHJMPQRVWX]/;
 const CODE = pattern('gi')`\b(${DIGIT}{2,8})(0{0,6})\+([a-z\d]{0,7})(?![a-z\d])`;
+const SPACED_PLUS = pattern('gi')`(${DIGIT}{8}) ?\+ ?(?=${DIGIT}{1,3}\b|$)`;
 /** The first two digits of a full code stop at 90° N and 180° E. */
 const ON_EARTH = /^[2-9C][^WX]/;
 const REFINEMENT = pattern('')`^${DIGIT}*$`;
@@ -19,7 +20,7 @@ function readCode(match: RegExpExecArray): Query | undefined {
   const length = area.length + padding.length;
   if (length < 8) {
     // "2345+67" is a sum or a survey station.
-    const isShortCode = (length === 4 || length === 6) && /[A-Z]/.test(code);
+    const isShortCode = length % 2 === 0 && code.length > 4 && /[A-Z]/.test(code);
     if (!isShortCode || padding || !REFINEMENT.test(refinement)) return undefined;
     return invalid(refinement.length < 2 ? 'incomplete' : 'needs-locality');
   }
@@ -33,6 +34,7 @@ function readCode(match: RegExpExecArray): Query | undefined {
 }
 
 export function readPlusCode(text: string): Query | undefined {
-  const outcome = combine([...text.matchAll(CODE)].map(readCode));
+  const codes = text.replace(SPACED_PLUS, '$1+').matchAll(CODE);
+  const outcome = combine([...codes].map(readCode));
   return outcome ?? (BEGINNING.test(text) ? invalid('incomplete') : undefined);
 }

@@ -3,50 +3,51 @@ import { toLatLon } from 'utm';
 import { wrapLongitude } from '../../geo/position';
 import { combine, homeFirst, invalid, located } from '../outcomes';
 import type { Query, QueryContext, Reading } from '../query';
-import { beginsUtmReference, findUtmReferences, type UtmReference } from './utmReference';
-import { isBand, isInBand, isOnGrid, isZone } from './zones';
+import { beginsUtmReference } from './utmBeginnings';
+import { findUtmReferences, type UtmReference } from './utmReference';
+import { isBand, isInBand, isZone } from './zones';
 
 const isEasting = (metres: number) => metres >= 100_000 && metres < 900_000;
+/** The grid ends at 84° N and 80° S. */
+const NORTHINGS = { north: [0, 9_340_000], south: [1_100_000, 10_000_000] } as const;
+type Hemisphere = keyof typeof NORTHINGS;
+
+function hemispheresOf(letter: string | undefined): Hemisphere[] {
+  // S is both the band at 32–40° N and the southern hemisphere.
+  if (letter === undefined || letter === 'S') return ['north', 'south'];
+  return letter < 'N' || letter.startsWith('S') ? ['south'] : ['north'];
+}
+
+function project(reference: UtmReference, context: QueryContext): Query {
+  const { easting, northing, zone, letter } = reference;
+  if (zone === undefined) return invalid('needs-zone');
+  if (!isZone(zone) || (letter?.length === 1 && !isBand(letter))) return invalid('zone-range');
+  if (!isEasting(easting)) return invalid('grid-range');
+
+  const choices = hemispheresOf(letter).flatMap((variant): Reading[] => {
+    const [least, most] = NORTHINGS[variant];
+    if (northing < least || northing > most) return [];
+    const isNorth = variant === 'north';
+    const { latitude, longitude } = toLatLon(easting, northing, zone, undefined, isNorth);
+    if (isNorth && letter === 'S' && !isInBand(latitude, letter)) return [];
+    return [{ lat: latitude, lon: wrapLongitude(longitude), format: 'utm', variant }];
+  });
+  if (choices.length > 1) return located(homeFirst(choices, context));
+  if (!choices[0]) return invalid('grid-range');
+
+  const { lat, lon, format } = choices[0];
+  const missesBand = letter && !/^[NS]/.test(letter) && !isInBand(lat, letter);
+  const readings = [{ lat, lon, format }];
+  return missesBand ? invalid('grid-range', readings) : located(readings);
+}
 
 function readReference(reference: UtmReference, context: QueryContext): Query | undefined {
-  const { easting, northing, zone, letter } = reference;
-  // A shorter northing lies within 9° of the equator or, far more often, is still being typed.
-  const isFullLength = northing >= 1e6 && easting >= 10_000;
-  if (!isFullLength && !isEasting(easting)) return undefined;
-  if (zone === undefined) {
-    return isFullLength && isEasting(easting) ? invalid('needs-zone') : undefined;
-  }
-  const refuse = (...refusal: Parameters<typeof invalid>) =>
-    isFullLength ? invalid(...refusal) : undefined;
-  if (!isZone(zone) || (letter?.length === 1 && !isBand(letter))) return refuse('zone-range');
-  if (!isEasting(easting) || northing > 1e7) return refuse('grid-range');
-
-  const inHemisphere = (isNorth: boolean): Reading[] => {
-    const { latitude, longitude } = toLatLon(easting, northing, zone, undefined, isNorth);
-    // Near the poles the projection's series diverge, and may land anywhere.
-    const isPolar = isNorth ? northing > 9_400_000 : northing < 1e6;
-    if (isPolar || !isOnGrid(latitude)) return [];
-    return [{ lat: latitude, lon: wrapLongitude(longitude), format: 'utm' }];
-  };
-  // S is both the band at 32–40° N and the southern hemisphere.
-  const isSouthern = letter === undefined || letter.startsWith('S') || letter < 'N';
-  const isNorthern = letter === undefined || letter === 'S' || !isSouthern;
-  const north = isNorthern
-    ? inHemisphere(true).filter(({ lat }) => letter !== 'S' || isInBand(lat, 'S'))
-    : [];
-  const readings = [...north, ...(isSouthern ? inHemisphere(false) : [])];
-
-  const [first, second] = readings;
-  if (!first || (!letter && northing < 100_000)) return refuse('grid-range');
-  if (second) {
-    const choices: Reading[] = [
-      { ...first, variant: 'north' },
-      { ...second, variant: 'south' },
-    ];
-    return located(homeFirst(choices, context));
-  }
-  const missesBand = letter && !/^[NS]/.test(letter) && !isInBand(first.lat, letter);
-  return missesBand ? refuse('grid-range', readings) : located(readings);
+  const { easting, northing, letter } = reference;
+  const outcome = project(reference, context);
+  if (northing >= 1e6 && (letter || isEasting(easting))) return outcome;
+  // A short northing lies within 9° of the equator or, far more often, is still being typed.
+  const isEquatorial = outcome.kind === 'position' && (letter || northing >= 100_000);
+  return isEquatorial ? outcome : undefined;
 }
 
 export function readUtm(text: string, context: QueryContext): Query | undefined {

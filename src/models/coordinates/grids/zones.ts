@@ -8,12 +8,8 @@ const MARGIN_DEG = 0.05;
 export const isZone = (zone: number) => zone >= 1 && zone <= 60;
 export const isBand = (letter: string) => BANDS.includes(letter);
 
-const isBetween = (lat: number, south: number, north: number) =>
-  lat >= south - MARGIN_DEG && lat <= north + MARGIN_DEG;
-
-export const isOnGrid = (lat: number) => isBetween(lat, SOUTH_LIMIT, NORTH_LIMIT);
-
 export function isInBand(lat: number, band: string): boolean {
   const south = SOUTH_LIMIT + 8 * BANDS.indexOf(band);
-  return isBetween(lat, south, band === 'X' ? NORTH_LIMIT : south + 8);
+  const north = band === 'X' ? NORTH_LIMIT : south + 8;
+  return lat >= south - MARGIN_DEG && lat <= north + MARGIN_DEG;
 }

@@ -14,19 +14,24 @@ export interface LinkContents {
 const NUMBER = /-?\d{1,3}(?:\.\d{1,20})?/;
 const GOOGLE_PIN = pattern('g')`!3d(${NUMBER})!4d(${NUMBER})`;
 const GOOGLE_ROUTE_STOP = pattern('g')`!2m2!1d(${NUMBER})!2d(${NUMBER})`;
+const GOOGLE_EMBED = pattern('')`!2d(${NUMBER})!3d(${NUMBER})`;
 const GOOGLE_VIEW = pattern('')`@(${NUMBER})(?:, ?(${NUMBER}))?`;
 const TILE_VIEW = pattern('')`(?:map=|#)[\d.]{1,6}/(${NUMBER})(?:/(${NUMBER}))?`;
 /** "geo:0,0" is a placeholder for the query that follows it. */
 const GEO_POINT = /^geo:(?!0(?:\.0+)?, ?0(?:\.0+)?(?:[?;]|$))([^,;?]*),?([^,;?]*)/i;
-const FULL_PLUS_CODE = /[/=]([2-9C][02-9CFGHJMPQRVWX]{7}\+\w*)/i;
+/** Found before decoding, which would turn its plus into a space. */
+const PLUS_CODE =
+  /[/=](?=\d*[A-Z]|\d{8})((?:[02-9CFGHJMPQRVWX]{2}){2,4}\+[2-9CFGHJMPQRVWX]*)(?!\w)/i;
 
-const SUBJECT_PARAMETERS = ['coordinate', 'destination', 'daddr', 'to', 'q', 'query', 'where1'];
+const ROUTE_PARAMETERS = ['destination', 'daddr', 'to'];
+const SUBJECT_PARAMETERS = ['coordinate', ...ROUTE_PARAMETERS, 'q', 'query', 'where1'];
 const NAME_PARAMETERS = ['name', 'address'];
 const VIEW_PARAMETERS = ['ll', 'center', 'viewpoint', 'cbll', 'cp'];
 
 const present = (texts: (string | undefined)[]) => texts.flatMap((text) => text || []);
-const pair = (lat?: string, lon = '') => lat && `${lat}, ${lon}`;
-const pairIn = (match?: RegExpExecArray | null) => pair(match?.[1], match?.[2]);
+const pair = (lat?: string, lon = '') => lat && `${lat}°, ${lon}°`;
+const latLon = (match?: RegExpExecArray | null) => pair(match?.[1], match?.[2]);
+const lonLat = (match?: RegExpExecArray | null) => pair(match?.[2], match?.[1]);
 
 /** Parameters that name their axis mean the same on every site. */
 export function labelledPosition({ parameters }: Link): string | undefined {
@@ -51,30 +56,31 @@ export function contentsOf(link: Link): LinkContents {
   const pin = [...address.matchAll(GOOGLE_PIN)].at(-1);
   const stop = [...address.matchAll(GOOGLE_ROUTE_STOP)].at(-1);
   const subjects = present([
-    pairIn(pin),
+    latLon(pin),
     labelledPosition(link),
-    FULL_PLUS_CODE.exec(link.address.replace(/%2B/gi, '+'))?.[1],
+    PLUS_CODE.exec(link.address.replace(/%2B/gi, '+'))?.[1],
     ...values(SUBJECT_PARAMETERS),
     link.parameters.get('route')?.split(';').at(-1),
     pathSubject(link, ['place', 'search', 'dir']),
-    pair(stop?.[2], stop?.[1]),
-    pairIn(GEO_POINT.exec(address)),
+    lonLat(stop),
+    latLon(GEO_POINT.exec(address)),
     ...values(NAME_PARAMETERS),
   ]);
-  return {
-    subjects,
-    views: present([
-      ...values(VIEW_PARAMETERS),
-      pairIn(GOOGLE_VIEW.exec(address)),
-      pairIn(TILE_VIEW.exec(address)),
-      // Where a search was made from, which says little about what it found.
-      ...values(subjects.length === 0 ? ['sll'] : []),
-    ]),
-    titles: present([
-      // "q=45.6,-78.5(Our cabin)"
-      /\d ?\(([^()]+)\)?$/.exec(link.parameters.get('q') ?? '')?.[1],
-      ...values(['name', 'q']),
-      pathSubject(link, ['place']),
-    ]),
-  };
+  const views = present([
+    ...values(VIEW_PARAMETERS),
+    latLon(GOOGLE_VIEW.exec(address)),
+    lonLat(GOOGLE_EMBED.exec(address)),
+    latLon(TILE_VIEW.exec(address)),
+    // Where a search was made from, which says little about what it found.
+    ...values(subjects.length === 0 ? ['sll'] : []),
+  ]);
+  const titles = present([
+    // "q=45.6,-78.5(Our cabin)"
+    /\d ?\(([^()]+)\)?$/.exec(link.parameters.get('q') ?? '')?.[1],
+    ...values(['name', 'q']),
+    pathSubject(link, ['place']),
+  ]);
+  // The middle of a route is no place that anyone meant.
+  const isRoute = present([pathSubject(link, ['dir']), ...values(ROUTE_PARAMETERS)]).length > 0;
+  return { subjects, views: isRoute ? [] : views, titles };
 }

@@ -28,7 +28,7 @@ function parseLink(written: string): Link {
   const address = written
     .replace(CLOSING_PUNCTUATION, '')
     .replace(/^(?:https?:\/{0,2})?(?:www\.)?/i, '');
-  const [path = '', ...fields] = address.split(/&amp;|[?#&]/);
+  const [path = '', ...fields] = address.split(/&amp;|[?#&]|:(?=q=)/);
   const parameters = new Map<string, string>();
   for (const field of fields) {
     const [name = '', value] = field.split('=');

@@ -1,6 +1,7 @@
 import { MAX_PLACE_NAME_LENGTH } from '@/constants/limits';
 
 import { invalid, located, readingsOf } from '../outcomes';
+import { pattern } from '../pattern';
 import type { Query, QueryContext, Reading } from '../query';
 import { readCoordinates } from '../readCoordinates';
 import { contentsOf, labelledPosition } from './contents';
@@ -14,14 +15,18 @@ const SHORT_LINK =
 /** Sites and apps that are known to put the latitude first. */
 const MAP_LINK =
   /^(?:(?:geo|maps|comgooglemaps|google\.navigation|waze):|maps\.(?:google|apple)\b|(?:google|bing)\.[a-z.]{2,6}\/maps|(?:earth\.google\.com|(?:openstreetmap|osm)\.org|plus\.codes|(?:caltopo|waze)\.com)(?:[/?#]|$))/i;
-/** Google's ids, and the first digits of a position. */
-const NOT_A_NAME = /^(?:place_id|loc):|^[-+]?\d{0,3}[-., ]*$/;
+/** Google's ids, a cut-off escape, and numbers too short for a postcode. */
+const NOT_A_NAME = /^(?:place_id|loc):|[%\ufffd]|^[-+]?\d{0,3}(?:[.,][-\d., ]*)?$/;
 const OTHER_DATUM = /;crs=(?!wgs84)/i;
 const UNFINISHED = /^(?:geo:[^?]*|(?![^/]*\.(?:com|org|net|gov|[a-z]{2})$)[^/:]*)$/i;
-const DECIMAL_PAIR = /(?:^|[^\d.-])(-?\d{1,3}\.\d{3,20})(?:, ?|[/~_;])(-?\d{1,3}\.\d{3,20})/;
+const DECIMAL = /-?\d{1,3}\.\d{2,20}/;
+/** Of "zoom/lat/lon", the last two. */
+const DECIMAL_PAIR = pattern('')`[^\d.-](${DECIMAL})(?:, ?|[/~_;])(${DECIMAL})(?!\d|/${DECIMAL})`;
 
-function asLink(outcome: Query, title?: string): Query {
-  const label = title && [...title].slice(0, MAX_PLACE_NAME_LENGTH).join('');
+const toLabel = (title: string) => [...title].slice(0, MAX_PLACE_NAME_LENGTH).join('');
+const mayBeName = (text: string) => !hasLink(text) && !NOT_A_NAME.test(text);
+
+function asLink(outcome: Query, label?: string): Query {
   const mark = (reading: Reading): Reading => ({
     ...reading,
     format: 'link',
@@ -34,10 +39,10 @@ function asLink(outcome: Query, title?: string): Query {
 
 function readMapLink(link: Link, read: Read): Query | undefined {
   const { subjects, views, titles } = contentsOf(link);
-  const isName = (text: string) => !read(text) && !hasLink(text) && !NOT_A_NAME.test(text);
   const outcome = [...subjects, ...views].map(read).find(Boolean);
-  if (outcome) return asLink(outcome, titles.find(isName));
-  const text = subjects.find(isName);
+  const label = titles.map(toLabel).find((title) => mayBeName(title) && !read(title));
+  if (outcome) return asLink(outcome, label);
+  const text = subjects.find(mayBeName);
   return text === undefined ? undefined : { kind: 'name', text };
 }
 
@@ -59,8 +64,9 @@ export function readLink(link: Link, { language }: QueryContext): Query {
   const { address } = link;
   if (SHORT_LINK.test(address)) return invalid('short-link');
   if (OTHER_DATUM.test(address)) return invalid('unknown-link');
-  // Programs don't forget a minus, so nothing nearer home is suggested.
-  const read: Read = (text) => readCoordinates(text, { language, isNearHome: () => false });
+  // Programs write no decimal commas and forget no minus, so nothing nearer home is suggested.
+  const read: Read = (text) =>
+    readCoordinates(text.replace(/,(?=\d)/g, ', '), { language, isNearHome: () => false });
   const outcome = MAP_LINK.test(address) ? readMapLink(link, read) : readOtherLink(link, read);
   return outcome ?? invalid(UNFINISHED.test(address) ? 'incomplete' : 'unknown-link');
 }
