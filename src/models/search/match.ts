@@ -8,7 +8,7 @@ export interface NamePart {
 /** Folding drops these, yet a word starts after them: "Lac d'Argent", "St.Albert". */
 const ELISION = /['‘’ʼ.]/;
 
-const typedWords = (text: string) => fold(text).split(' ').filter(Boolean);
+const typedWords = (text: string) => [...new Set(fold(text).split(' '))].filter(Boolean);
 
 /** The folded name, with the offsets in it of each original character and of each word. */
 function indexName(name: string) {
@@ -19,8 +19,9 @@ function indexName(name: string) {
     const letters = foldLetters(character);
     characters.push({ character, offset: folded.length, isDropped: letters === '' });
     folded += letters;
-    if (letters === ' ' || ELISION.test(character)) wordStarts.push(folded.length);
+    if (ELISION.test(character)) wordStarts.push(folded.length);
   }
+  for (const { index } of folded.matchAll(/ /g)) wordStarts.push(index + 1);
   const startsOf = (word: string) => wordStarts.filter((start) => folded.startsWith(word, start));
   return { characters, startsOf };
 }
