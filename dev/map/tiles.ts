@@ -1,4 +1,4 @@
-import { latToY, lonToX } from '@/models/geo/mercator';
+import { latToY, lonToX, worldSize } from '@/models/geo/mercator';
 import type { Position } from '@/models/geo/position';
 import type { Viewport } from '@/models/map/camera';
 
@@ -47,4 +47,13 @@ export function tilesIn({ box, zoom: exactZoom }: Viewport): Tile[] {
     for (let y = top; y < bottom; y++) tiles.push({ zoom, x, y });
   }
   return tiles;
+}
+
+/** Where a tile's north-west corner falls on the canvas, in points. */
+export function cornerOf({ zoom, x, y }: Tile, view: Viewport): { x: number; y: number } {
+  const scale = worldSize(view.zoom);
+  return {
+    x: view.width / 2 + (x / tilesAcross(zoom) - lonToX(view.lon)) * scale,
+    y: view.height / 2 + (y / tilesAcross(zoom) - latToY(view.lat)) * scale,
+  };
 }

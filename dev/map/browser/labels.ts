@@ -1,7 +1,8 @@
 import type { Map as LeafletMap } from 'leaflet';
 import pLimit from 'p-limit';
 
-import { toScreen, type Viewport, viewportOf } from '@/models/map/camera';
+import { boxContains } from '@/models/geo/box';
+import { toScreen, type Viewport, widen } from '@/models/map/camera';
 import type { SceneMarker } from '@/models/map/scene';
 
 import { type Label, LABELS_PATH, type Tile, tilePath, tilesIn, type TileStyle } from '../tiles';
@@ -69,12 +70,11 @@ export function createLabels(map: LeafletMap, origin: string) {
   }
 
   async function place({ view, style, markers, reserved }: LabelSetting): Promise<PlacedLabel[]> {
-    const [width, height] = [view.width + 2 * MARGIN, view.height + 2 * MARGIN];
-    const loaded = await Promise.all(tilesIn(viewportOf(view, { width, height })).map(labelsOn));
+    const area = widen(view, MARGIN);
+    const loaded = await Promise.all(tilesIn(area).map(labelsOn));
     const claims = [...new Set(loaded.flat())]
+      .filter((label) => boxContains(area.box, label))
       .map((label) => ({ ...label, ...toScreen(view, label), isTown: isTown(label) }))
-      .filter(({ x }) => Math.abs(x - view.width / 2) < width / 2)
-      .filter(({ y }) => Math.abs(y - view.height / 2) < height / 2)
       .sort((a, b) => b.prominence - a.prominence);
     const obstacles = markers.map((marker) => {
       const side = 2 * radiusOf(marker);

@@ -90,7 +90,7 @@
 /* Labels and strokes suit one zoom, so they sit out a flight through several. */
 .map-diving .leaflet-overlay-pane,
 .map-diving .leaflet-label-pane {
-  visibility: hidden;
+  display: none;
 }
 
 .map-marker {

@@ -2,6 +2,7 @@ import { FONTS, SPACE } from '@/constants/theme';
 import { latToY, worldSize, yToLat } from '@/models/geo/mercator';
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/models/geo/position';
 import type { Insets, Viewport } from '@/models/map/camera';
+import { inUnit } from '@/models/units';
 
 import type { TileStyle } from '../tiles';
 import { createPen, INKS, write } from './ink';
@@ -14,9 +15,9 @@ const LONGEST = 90;
 
 /** Kilometres above the line and miles below it. */
 const UNITS = [
-  { name: 'km', km: 1, small: { name: 'm', per: 1000 }, side: -1 },
-  { name: 'mi', km: 1.609344, small: { name: 'ft', per: 5280 }, side: 1 },
-];
+  { unit: 'km', small: { name: 'm', per: 1000 }, side: -1 },
+  { unit: 'mi', small: { name: 'ft', per: 5280 }, side: 1 },
+] as const;
 
 function roundDown(length: number): number {
   const power = 10 ** Math.floor(Math.log10(length));
@@ -43,9 +44,9 @@ export function createScaleBar(container: HTMLElement) {
     pen.textAlign = 'left';
     pen.fillStyle = INKS[style].plain;
     pen.strokeStyle = INKS[style].halo;
-    for (const { side, ...unit } of UNITS) {
-      const { name, per } = longestKm < unit.km ? unit.small : { name: unit.name, per: 1 };
-      const longest = (longestKm / unit.km) * per;
+    for (const { unit, small, side } of UNITS) {
+      const whole = inUnit(longestKm, unit);
+      const [longest, name] = whole < 1 ? [whole * small.per, small.name] : [whole, unit];
       const length = roundDown(longest);
       bar.addPath(new Path2D(`M${LEFT} ${middle}h${(LONGEST * length) / longest}v${side * 5}`));
       write(pen, `${length} ${name}`, LEFT, middle + side * 8.5 + 0.5);

@@ -1,16 +1,15 @@
 import { type AreaLook, circleLook, clusterText, PERIMETER_LOOK } from '@/components/map/sceneLook';
 import { type ColorScheme, FONTS } from '@/constants/theme';
 import { boxAround } from '@/models/geo/box';
-import { latToY, lonToX, worldSize } from '@/models/geo/mercator';
 import { toScreen, type Viewport } from '@/models/map/camera';
 import type { Scene, SceneCircle, SceneMarker, ScenePolygon } from '@/models/map/scene';
 
 import {
+  cornerOf,
   PICTURE_SIZE,
   picturePath,
   type Tile,
   tilePath,
-  tilesAcross,
   tilesIn,
   type TileStyle,
 } from '../tiles';
@@ -23,9 +22,7 @@ type Pen = CanvasRenderingContext2D;
 async function drawTile(pen: Pen, view: Viewport, tile: Tile, address: string) {
   const image = Object.assign(new Image(), { crossOrigin: 'anonymous', src: address });
   await image.decode();
-  const scale = worldSize(view.zoom);
-  const x = view.width / 2 + (tile.x / tilesAcross(tile.zoom) - lonToX(view.lon)) * scale;
-  const y = view.height / 2 + (tile.y / tilesAcross(tile.zoom) - latToY(view.lat)) * scale;
+  const { x, y } = cornerOf(tile, view);
   const side = PICTURE_SIZE * 2 ** (view.zoom - tile.zoom);
   pen.drawImage(image, x, y, side, side);
 }

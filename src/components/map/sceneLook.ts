@@ -58,11 +58,11 @@ export function clusterPlate({ source, mixed, size }: ClusterMarker): Plate {
 }
 
 export function pinPlate(kind: PinMarker['kind'], scheme: ColorScheme): Plate {
-  const { user, accent, text } = PALETTES[scheme];
+  const { user, accent, ringFill } = PALETTES[scheme];
   const disc = {
     user: { side: 22, fill: user, edge: outline, edgeWidth: 3 },
     place: { side: 18, fill: accent, edge: outline, edgeWidth: 3 },
-    selection: { side: 34, fill: `${text}1A`, edge: text, edgeWidth: 2 },
+    selection: { side: 34, fill: ringFill, edge: accent, edgeWidth: 3 },
   }[kind];
   return { ...disc, cornerRadius: disc.side / 2, turnDeg: 0 };
 }
