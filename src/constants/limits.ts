@@ -27,6 +27,8 @@ export const PERIMETER_ACTIVE_DAYS = 14;
 
 export const MAX_MARKERS = 250;
 export const CLUSTERS_ONLY_ABOVE = 20_000;
+/** The list of fires makes an object for each detection in view. */
+export const MAX_GROUPED_DETECTIONS = 200_000;
 export const MAX_POLYGON_VERTICES = 6000;
 
 export const MIN_SEARCH_LENGTH = 2;

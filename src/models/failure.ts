@@ -1,6 +1,14 @@
-/** Why a service gave no usable answer. */
-export type FailureReason =
-  'unreachable' | 'timeout' | 'badReply' | 'tooLarge' | 'quota' | 'badKey' | 'wrongClock';
+/** Why a service gave no usable answer, the most telling first. */
+export const FAILURE_REASONS = [
+  'quota',
+  'badKey',
+  'wrongClock',
+  'tooLarge',
+  'timeout',
+  'unreachable',
+  'badReply',
+] as const;
+export type FailureReason = (typeof FAILURE_REASONS)[number];
 
 /** Carries a reason and nothing else: a request's address holds the FIRMS key. */
 export class ServiceFailure extends Error {

@@ -1,0 +1,111 @@
+import { FAILURE_REASONS, type FailureReason } from '../failure';
+import { type Attempt, isYoungerThan } from './freshness';
+import { type Batch, isFinal } from '../fires/batch';
+import type { Feed } from '../fires/feeds';
+import { type Period, type Slot, slotsOf } from '../fires/period';
+import type { Cell } from '../geo/grid';
+
+/** Why something that nobody is fetching has not been checked, failures aside. */
+export type Hindrance = 'offline' | 'needsKey' | 'beyondFiles' | 'unasked';
+
+export type GapReason = 'loading' | FailureReason | Hindrance | 'noData';
+
+/** The most telling reason comes first. */
+const GAP_PRIORITY: GapReason[] = [
+  'loading',
+  'offline',
+  'needsKey',
+  ...FAILURE_REASONS,
+  'unasked',
+  'noData',
+  'beyondFiles',
+];
+
+/** How well an area and period were checked. Every count on screen comes with one. */
+export interface Coverage {
+  /** Whether any part was checked. */
+  touched: boolean;
+  /** Why some part was not checked; null when all of it was. */
+  gap: GapReason | null;
+  missingFeeds: Feed[];
+  /** When the oldest part that can still change was fetched. */
+  checkedAt: number | null;
+  stale: boolean;
+  loading: boolean;
+  /** The latest try at some part failed, though older data may stand in for it. */
+  failure: FailureReason | null;
+  batches: Batch[];
+}
+
+/** What is known about fetching, as cell-indexed lists. */
+export interface Ledger {
+  now: number;
+  batchesOf(feed: Feed, slot: Slot): readonly (Batch | undefined)[];
+  attemptsOf(feed: Feed, slot: Slot): readonly ({ attempt: Attempt } | undefined)[];
+  /** Why a cell with no data and no request in flight is unchecked. */
+  explain(slot: Slot, cell: Cell, failure: FailureReason | null): GapReason;
+}
+
+export interface Scope {
+  cells: readonly Cell[];
+  period: Period;
+  feeds: readonly Feed[];
+  /** Older data counts as stale. */
+  maxAge: number;
+}
+
+export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Scope): Coverage {
+  const gaps = new Set<GapReason>();
+  const missing = new Set<Feed>();
+  const batches = new Set<Batch>();
+  let failure: FailureReason | null = null;
+  let loading = false;
+  let [oldest, newest] = [Infinity, -Infinity];
+
+  function note(feed: Feed, slot: Slot, cell: Cell, batch?: Batch, attempt?: Attempt): void {
+    const failed = attempt?.state === 'failed' ? attempt.reason : null;
+    loading ||= attempt?.state === 'loading';
+    failure ??= failed;
+    if (!batch) {
+      gaps.add(attempt?.state === 'loading' ? 'loading' : ledger.explain(slot, cell, failed));
+      missing.add(feed);
+    } else if (!batch.absent) {
+      batches.add(batch);
+      if (isFinal(batch, slot, ledger.now)) return;
+      [oldest, newest] = [Math.min(oldest, batch.fetchedAt), Math.max(newest, batch.fetchedAt)];
+    }
+  }
+
+  for (const slot of slotsOf(period)) {
+    const held = feeds.map((feed) => ledger.batchesOf(feed, slot));
+    feeds.forEach((feed, index) => {
+      const [batchAt, tried] = [held[index]!, ledger.attemptsOf(feed, slot)];
+      // Neighbouring cells nearly always share their story, which needs noting only once.
+      for (let at = 0, previous = -1; at < cells.length; at++) {
+        const cell = cells[at]!;
+        const batch = batchAt[cell];
+        const job = tried[cell];
+        if (at > 0 && (batch || job) && batch === batchAt[previous] && job === tried[previous])
+          continue;
+        note(feed, slot, cell, batch, job?.attempt);
+        previous = cell;
+      }
+    });
+    // One satellite that did not fly leaves no gap. A day on which none did was not checked.
+    const isUnseen = (cell: Cell) => held.every((batchAt) => batchAt[cell]?.absent);
+    if (cells.some((cell) => held[0]?.[cell]?.absent && isUnseen(cell))) gaps.add('noData');
+  }
+
+  const checkedAt = oldest === Infinity ? null : oldest;
+  return {
+    touched: batches.size > 0,
+    gap: GAP_PRIORITY.find((reason) => gaps.has(reason)) ?? null,
+    missingFeeds: feeds.filter((feed) => missing.has(feed)),
+    checkedAt,
+    stale:
+      checkedAt !== null && (newest > ledger.now || !isYoungerThan(maxAge, checkedAt, ledger.now)),
+    loading: loading || gaps.has('loading'),
+    failure,
+    batches: Array.from(batches),
+  };
+}

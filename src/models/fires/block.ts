@@ -1,0 +1,96 @@
+import type { Day } from '../days';
+import type { Feed } from './feeds';
+import { CELL_STEPS, southOf, tileAt, westOf } from './tiles';
+import type { Cell } from '../geo/grid';
+
+/** The unit that is fetched, stored and replaced whole. */
+export interface Unit {
+  feed: Feed;
+  day: Day;
+  cell: Cell;
+}
+
+/** A block's columns in their stored order, each of `size` 32-bit integers. */
+export const COLUMN = {
+  /** Steps of 0.00001°. */
+  lat: 0,
+  lon: 1,
+  /** See stamp.ts. */
+  stamp: 2,
+  /** Hundredths of a megawatt, or NO_POWER. */
+  power: 3,
+  /** Hundredths of a kelvin; 0 when unknown. */
+  brightness: 4,
+  /** Scan in the high half and track in the low, in hundredths of a km; 0 when unknown. */
+  pixel: 5,
+} as const;
+export const WORDS_PER_ROW = 6;
+export const NO_POWER = -(2 ** 31);
+
+/** The detections of one unit. Rows of one tile lie together, as a run. */
+export interface Block extends Unit {
+  size: number;
+  /** The columns one after another, then a checksum. */
+  words: Int32Array;
+  /** For each run, its end row (exclusive) shifted above its 8-bit tile. */
+  runs: number[];
+}
+
+export const RUN_TILE_MASK = 0xff;
+export const RUN_END_SHIFT = 8;
+
+function checksum(words: Int32Array, day: Day): number {
+  let sum = day;
+  for (let index = words.length - 2; index >= 0; index--) sum = (sum * 31 + words[index]!) | 0;
+  return sum;
+}
+
+/** `tiles` holds the rows of each tile one after another, with their words in column order. */
+export function packBlock({ feed, day, cell }: Unit, tiles: Map<number, number[]>): Block {
+  let size = 0;
+  tiles.forEach((rows) => (size += rows.length / WORDS_PER_ROW));
+  const words = new Int32Array(size * WORDS_PER_ROW + 1);
+  const runs: number[] = [];
+  let end = 0;
+  tiles.forEach((rows, tile) => {
+    transpose(rows, words, end, size);
+    end += rows.length / WORDS_PER_ROW;
+    runs.push((end << RUN_END_SHIFT) | tile);
+  });
+  words[words.length - 1] = checksum(words, day);
+  return { feed, day, cell, size, words, runs };
+}
+
+function transpose(rows: number[], words: Int32Array, firstRow: number, size: number): void {
+  const end = words.length - 1;
+  for (let from = 0, row = firstRow, count = rows.length; from < count; row++) {
+    for (let to = row; to < end; to += size) words[to] = rows[from++]!;
+  }
+}
+
+export const blockToBytes = (block: Block) => new Uint8Array(block.words.buffer);
+
+/** Null unless the bytes are an undamaged block of this very unit. */
+export function blockFromBytes({ feed, day, cell }: Unit, bytes: Uint8Array): Block | null {
+  const size = (bytes.byteLength / Int32Array.BYTES_PER_ELEMENT - 1) / WORDS_PER_ROW;
+  if (!Number.isInteger(size) || size < 1) return null;
+  // A copy, since the database's bytes need not be aligned.
+  const words = new Int32Array(bytes.slice().buffer);
+  if (words[words.length - 1] !== checksum(words, day)) return null;
+
+  const south = southOf(cell);
+  const west = westOf(cell);
+  const span = CELL_STEPS;
+  const runs: number[] = [];
+  let tile = tileAt(words[0]! - south, words[size]! - west);
+  for (let row = 0; row < size; row++) {
+    const north = words[row]! - south;
+    const east = words[size + row]! - west;
+    if (north < 0 || north > span || east < 0 || east > span) return null;
+    const next = tileAt(north, east);
+    if (next !== tile) runs.push((row << RUN_END_SHIFT) | tile);
+    tile = next;
+  }
+  runs.push((size << RUN_END_SHIFT) | tile);
+  return { feed, day, cell, size, words, runs };
+}
