@@ -42,13 +42,24 @@ export function viewportOf({ lat, lon, zoom }: Camera, { width, height }: Size):
   return { lat, lon: wrapLongitude(lon), zoom, width, height, box };
 }
 
-/** Where a position falls on the canvas, in points from its top left corner. */
-export function toScreen(view: Viewport, { lat, lon }: Position): { x: number; y: number } {
+/** Where longitudes and latitudes fall on the canvas, in points from its top left corner. */
+export function projectorOf(view: Viewport) {
   const scale = worldSize(view.zoom);
+  const top = latToY(view.lat) * scale - view.height / 2;
   return {
-    x: view.width / 2 + (wrapLongitude(lon - view.lon) / 360) * scale,
-    y: view.height / 2 + (latToY(lat) - latToY(view.lat)) * scale,
+    x: (lon: number) => view.width / 2 + (wrapLongitude(lon - view.lon) / 360) * scale,
+    y: (lat: number) => latToY(lat) * scale - top,
   };
+}
+
+export function toScreen(view: Viewport, { lat, lon }: Position): { x: number; y: number } {
+  const project = projectorOf(view);
+  return { x: project.x(lon), y: project.y(lat) };
+}
+
+/** The same view on a canvas that is larger by `points` on every side. */
+export function widen(view: Viewport, points: number): Viewport {
+  return viewportOf(view, { width: view.width + 2 * points, height: view.height + 2 * points });
 }
 
 /** The camera that shows a position in the middle of the uncovered part of the canvas. */
@@ -77,4 +88,11 @@ export function fitBox(box: Box, size: Size, covered: Insets, maxZoom = MAX_ZOOM
   );
   const middle = { lat: yToLat((top + bottom) / 2), lon: (box.west + box.east) / 2 };
   return centreOn(middle, Math.max(MIN_ZOOM, Math.min(maxZoom, fitting)), covered);
+}
+
+/** Within what a map rounds off when it is sent somewhere. */
+export function isSameCamera(camera: Camera, view: Viewport): boolean {
+  const { x, y } = toScreen(view, camera);
+  const drift = Math.hypot(x - view.width / 2, y - view.height / 2);
+  return drift < 2 && Math.abs(camera.zoom - view.zoom) < 0.01;
 }
