@@ -1,0 +1,120 @@
+import { useRef, useState } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+
+import { RADIUS, SIZE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { onKey } from './onKey';
+
+const THUMB = 24;
+const STEPS_BY_ACTION: Record<string, number> = {
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+interface Props<Values extends [number] | [number, number]> {
+  min: number;
+  max: number;
+  step: number;
+  values: Values;
+  /** A name for each thumb, which is what the slider libraries lack. */
+  labels: string[];
+  onChange(values: Values): void;
+}
+
+/** One thumb, or two that bound a range. */
+export function Slider<Values extends [number] | [number, number]>(props: Props<Values>) {
+  const { min, max, step, values, labels, onChange } = props;
+  const styles = useStyles();
+  const [travel, setTravel] = useState(0);
+  const dragRef = useRef<{ originX: number; thumb?: number }>({ originX: 0 });
+  const [low, high] = values.length === 1 ? [min, values[0]] : values;
+  const offsetOf = (value: number) => ((value - min) / (max - min || 1)) * travel;
+
+  function move(thumb: number, wanted: number): void {
+    const value = Math.max(values[thumb - 1] ?? min, Math.min(values[thumb + 1] ?? max, wanted));
+    if (value !== values[thumb])
+      onChange(values.map((old, at) => (at === thumb ? value : old)) as Values);
+  }
+
+  function follow({ nativeEvent }: GestureResponderEvent): void {
+    const share = (nativeEvent.pageX - dragRef.current.originX) / travel;
+    const value = min + Math.round((share * (max - min)) / step) * step;
+    // Two thumbs on one value are told apart by the direction of the drag.
+    if (dragRef.current.thumb === undefined && value === low && value === high) return;
+    dragRef.current.thumb ??= values.length === 2 && value > (low + high) / 2 ? 1 : 0;
+    move(dragRef.current.thumb, value);
+  }
+
+  function grab(event: GestureResponderEvent): boolean {
+    const { pageX, locationX } = event.nativeEvent;
+    dragRef.current = { originX: pageX - locationX + THUMB / 2 };
+    follow(event);
+    // Keeps Android's scroll view from taking over the drag.
+    return true;
+  }
+
+  return (
+    <View
+      style={styles.slider}
+      onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={grab}
+      onResponderMove={follow}
+    >
+      <View style={styles.track} />
+      <View
+        style={[
+          styles.track,
+          styles.chosen,
+          { left: offsetOf(low), width: offsetOf(high) - offsetOf(low) + THUMB / 2 },
+        ]}
+      />
+      {values.map((value, thumb) => {
+        const act = (action: string) => move(thumb, value + (STEPS_BY_ACTION[action] ?? 0) * step);
+        return (
+          <View
+            key={thumb}
+            accessible
+            tabIndex={0}
+            role="slider"
+            aria-label={labels[thumb]}
+            aria-valuemin={min}
+            aria-valuemax={max}
+            aria-valuenow={value}
+            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+            onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
+            {...onKey(act)}
+            style={[styles.thumb, { left: offsetOf(value) }]}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slider: {
+    height: SIZE.touch,
+    justifyContent: 'center',
+    pointerEvents: 'box-only',
+    userSelect: 'none',
+  },
+  track: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.track },
+  chosen: { position: 'absolute', backgroundColor: colors.accent },
+  thumb: {
+    position: 'absolute',
+    width: THUMB,
+    height: THUMB,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+    boxShadow: `0 0 0 1px ${colors.shadow}, 0 1px 4px ${colors.shadow}`,
+  },
+}));
