@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Announced } from '@/components/ui/Announced';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCoverage, usePeriod, useViewCells } from '@/hooks/useFireData';
+import { type Format, useFormat } from '@/hooks/useFormat';
+import { useDevice, useSettings, useStores } from '@/hooks/useStores';
+import type { Coverage } from '@/models/coverage/coverage';
+
+import { seeThrough } from './BarColumn';
+import { Pill } from './Pill';
+
+function describeUpdate({ checkedAt, loading, touched }: Coverage, { t, time }: Format): string {
+  if (checkedAt !== null) return t('status.updated', { time: time(checkedAt) });
+  if (loading) return t('status.loading');
+  return t(touched ? 'status.archive' : 'status.idle');
+}
+
+export const StatusPill = memo(function StatusPill() {
+  const format = useFormat();
+  const { t } = format;
+  const { panels } = useStores();
+  const country = useSettings((settings) => settings.country.names[settings.spokenLanguage]);
+  const online = useDevice((device) => device.online);
+  const coverage = useCoverage(useViewCells(), usePeriod());
+
+  return (
+    <Row wrap style={[styles.row, seeThrough]}>
+      <Touchable
+        testID="status-pill"
+        accessibilityHint={t('status.title')}
+        onPress={() => panels.record({ type: 'followed', panel: { kind: 'status' } })}
+        style={styles.target}
+      >
+        <Pill lead={country} detail={describeUpdate(coverage, format)} />
+      </Touchable>
+      {coverage.stale && (
+        <Announced role="status" message={t('status.stale')}>
+          <Chip icon="clock-alert-outline" label={t('status.stale')} fill="modis" ink="onModis" />
+        </Announced>
+      )}
+      {!online && (
+        <Announced role="status" message={t('status.offline')}>
+          <Chip icon="cloud-off-outline" label={t('status.offline')} fill="text" ink="background" />
+        </Announced>
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { columnGap: 6 },
+  target: { flexShrink: 1 },
+});

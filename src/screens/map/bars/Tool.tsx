@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text, TIGHT_SCALING } from '@/components/ui/Text';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+interface Props extends TouchableProps {
+  name: string;
+  icon: IconName;
+  /** Shown in place of the name. */
+  caption?: string;
+  active?: boolean;
+  busy?: boolean;
+  /** What the dot on the icon means. Without it there is no dot. */
+  mark?: string;
+}
+
+export function Tool({ name, icon, caption, active, busy, mark, ...props }: Props) {
+  const styles = useStyles();
+  const color = active ? 'accent' : props.disabled ? 'muted' : 'text';
+  return (
+    <Touchable
+      aria-label={name}
+      aria-busy={busy}
+      accessibilityHint={mark ?? caption}
+      {...props}
+      style={styles.tool}
+    >
+      <View style={styles.icon}>
+        {busy ? <Spinner /> : <Icon name={icon} color={color} />}
+        {mark && <View testID="tool-mark" style={styles.mark} />}
+      </View>
+      <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
+        {caption ?? name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 48,
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.sm,
+  },
+  icon: { height: 24, justifyContent: 'center' },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    right: -8,
+    width: 8,
+    height: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+}));
