@@ -30,8 +30,11 @@ export function createFirmsClient({ http, origin, clock }: FirmsOptions): FireSo
       const askedAt = clock();
       const reader = createCsvReader(request.feed);
       const url = origin + detectionsPath(request, askedAt);
-      vet(await http.stream(url, (text) => finish(reader.read(text), signal), { signal }), askedAt);
-      return finish(reader.end(), signal);
+      const head = await http.stream(url, (text) => finish(reader.read(text), signal), { signal });
+      // The body is judged first, since it says why a request was refused.
+      const reply = await finish(reader.end(), signal);
+      vet(head, askedAt);
+      return reply;
     },
 
     async availability(mapKey, signal) {
