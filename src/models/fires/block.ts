@@ -45,26 +45,36 @@ function checksum(words: Int32Array, day: Day): number {
   return sum;
 }
 
-/** `tiles` holds the rows of each tile one after another, with their words in column order. */
-export function packBlock({ feed, day, cell }: Unit, tiles: Map<number, number[]>): Block {
-  let size = 0;
-  tiles.forEach((rows) => (size += rows.length / WORDS_PER_ROW));
-  const words = new Int32Array(size * WORDS_PER_ROW + 1);
+/** `tiles` gives the offsets in `pile` at which each tile's rows start, in column order. */
+export function packBlock(
+  { feed, day, cell }: Unit,
+  pile: Int32Array,
+  tiles: Map<number, number[]>,
+): Block {
   const runs: number[] = [];
-  let end = 0;
-  tiles.forEach((rows, tile) => {
-    transpose(rows, words, end, size);
-    end += rows.length / WORDS_PER_ROW;
-    runs.push((end << RUN_END_SHIFT) | tile);
+  let size = 0;
+  tiles.forEach((offsets, tile) => runs.push(((size += offsets.length) << RUN_END_SHIFT) | tile));
+  const words = new Int32Array(size * WORDS_PER_ROW + 1);
+  let row = 0;
+  tiles.forEach((offsets) => {
+    transpose(pile, offsets, words, row, size);
+    row += offsets.length;
   });
   words[words.length - 1] = checksum(words, day);
   return { feed, day, cell, size, words, runs };
 }
 
-function transpose(rows: number[], words: Int32Array, firstRow: number, size: number): void {
-  const end = words.length - 1;
-  for (let from = 0, row = firstRow, count = rows.length; from < count; row++) {
-    for (let to = row; to < end; to += size) words[to] = rows[from++]!;
+function transpose(
+  pile: Int32Array,
+  offsets: number[],
+  words: Int32Array,
+  firstRow: number,
+  size: number,
+): void {
+  const end = size * WORDS_PER_ROW;
+  for (let index = 0, count = offsets.length; index < count; index++) {
+    let from = offsets[index]!;
+    for (let to = firstRow + index; to < end; to += size) words[to] = pile[from++]!;
   }
 }
 

@@ -1,23 +1,15 @@
 import { MINUTE } from '@/constants/time';
 
 import { type Day, startOf } from '../days';
-import { type Block, COLUMN, packBlock, WORDS_PER_ROW } from './block';
+import { type Block, packBlock } from './block';
 import type { Feed } from './feeds';
-import { MINUTE_SHIFT, PASS_MASK } from './stamp';
-import { southOf, STEPS_PER_DEGREE, tileAt, westOf } from './tiles';
+import { createRowPile, type RowValues } from './rowPile';
+import { MINUTE_SHIFT } from './stamp';
+import { CELL_STEPS, southOf, STEPS_PER_DEGREE, tileAt, westOf } from './tiles';
 import { type Cell, CELL_COUNT, cellAt } from '../geo/grid';
 import type { Sliced } from '../sliced';
 
-/** Takes one detection, in the units of a block's columns. */
-export type AddRow = (
-  day: Day,
-  lat: number,
-  lon: number,
-  stamp: number,
-  power: number,
-  brightness: number,
-  pixel: number,
-) => void;
+export type AddRow = (...values: RowValues) => void;
 
 interface Draft {
   day: Day;
@@ -25,16 +17,19 @@ interface Draft {
   south: number;
   west: number;
   latestStamp: number;
+  /** Where each tile's rows lie in the pile. */
   tiles: Map<number, number[]>;
 }
 
 /** Sorts one feed's rows, in any order, into blocks. */
 export function createBlockBuilder(feed: Feed) {
+  const pile = createRowPile();
   const drafts = new Map<number, Draft>();
-  // Neighbouring rows come from one satellite scan, so they nearly always share a draft.
+  const [append, span] = [pile.append, CELL_STEPS];
   let draft: Draft | undefined;
 
-  function draftOf(day: Day, cell: Cell): Draft {
+  function draftAt(day: Day, lat: number, lon: number): Draft {
+    const cell = cellAt(lat / STEPS_PER_DEGREE, lon / STEPS_PER_DEGREE);
     const key = day * CELL_COUNT + cell;
     if (!drafts.has(key)) {
       const [south, west] = [southOf(cell), westOf(cell)];
@@ -44,21 +39,26 @@ export function createBlockBuilder(feed: Feed) {
   }
 
   const add: AddRow = (day, lat, lon, stamp, power, brightness, pixel) => {
-    const cell = cellAt(lat / STEPS_PER_DEGREE, lon / STEPS_PER_DEGREE);
-    if (draft === undefined || draft.cell !== cell || draft.day !== day) draft = draftOf(day, cell);
+    const at = append(day, lat, lon, stamp, power, brightness, pixel);
+    if (at === null) return;
+    // Neighbouring rows come from one satellite scan, so they mostly share a draft.
+    const north = draft?.day === day ? lat - draft.south : -1;
+    const east = draft ? lon - draft.west : -1;
+    if (!draft || north < 0 || north >= span || east < 0 || east >= span)
+      draft = draftAt(day, lat, lon);
     if (stamp > draft.latestStamp) draft.latestStamp = stamp;
+
     const tile = tileAt(lat - draft.south, lon - draft.west);
     const rows = draft.tiles.get(tile);
-    if (rows) rows.push(lat, lon, stamp, power, brightness, pixel);
-    else draft.tiles.set(tile, [lat, lon, stamp, power, brightness, pixel]);
+    if (rows) rows[rows.length] = at;
+    else draft.tiles.set(tile, [at]);
   };
 
   function* build(): Sliced<{ blocks: Block[]; rowCount: number; newestAt: number | null }> {
     const blocks: Block[] = [];
     let newestAt: number | null = null;
     for (const { day, cell, tiles, latestStamp } of drafts.values()) {
-      tiles.forEach(dropRepeats);
-      blocks.push(packBlock({ feed, day, cell }, tiles));
+      blocks.push(packBlock({ feed, day, cell }, pile.words(), tiles));
       newestAt = Math.max(newestAt ?? 0, startOf(day) + (latestStamp >> MINUTE_SHIFT) * MINUTE);
       yield;
     }
@@ -66,23 +66,4 @@ export function createBlockBuilder(feed: Feed) {
   }
 
   return { add, build };
-}
-
-/** Keeps the first of rows that share an id: the same satellite, minute and position. */
-function dropRepeats(rows: number[]): void {
-  const stride = WORDS_PER_ROW;
-  if (rows.length === stride) return;
-  const { lat, lon, stamp } = COLUMN;
-  const passMask = PASS_MASK;
-  const seen = new Set<number>();
-  let kept = 0;
-  for (let at = 0, end = rows.length; at < end; at += stride) {
-    // A tile is under 2^15 steps wide, so 15 bits of each coordinate tell its positions apart.
-    const position = ((rows[at + lat]! & 0x7fff) << 15) | (rows[at + lon]! & 0x7fff);
-    seen.add((rows[at + stamp]! & passMask) * 0x800000 + position);
-    if (seen.size * stride === kept) continue;
-    if (kept < at) rows.copyWithin(kept, at, at + stride);
-    kept += stride;
-  }
-  rows.length = kept;
 }

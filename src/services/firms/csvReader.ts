@@ -9,8 +9,8 @@ import type { FireReply } from './fireSource';
 import { refusalOf } from './refusal';
 import { createRowReader, type RowReader } from './rowReader';
 
-/** About 400 rows: a few milliseconds on a phone. */
-const SLICE_LENGTH = 32 * 1024;
+/** About 100 rows: few enough that their strings are gone before the next collection. */
+const SLICE_LENGTH = 8 * 1024;
 /** A row is about 80 characters, so a line this long is malformed however it goes on. */
 const LONGEST_LINE = 1024;
 
