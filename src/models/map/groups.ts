@@ -18,6 +18,8 @@ export interface Group extends Position {
 /** Markers are made this many points beyond the canvas, so that a short pan shows no bare edge. */
 export const OVERSCAN = 40;
 const WIDENING = 1.2;
+/** Keeps rounding, which differs from pan to pan, from deciding a tie. */
+const ROUNDING = 1e-6;
 /** More squares than any screen is wide. */
 const SQUARES_PER_ROW = 1021;
 
@@ -64,7 +66,7 @@ function gather(placed: Group[], apart: number): Group[] {
         const squared = (group.x - x) * (group.x - x) + (group.y - y) * (group.y - y);
         if (squared >= shortest) continue;
         nearest = group;
-        shortest = squared;
+        shortest = squared - ROUNDING;
       }
     }
     if (nearest) {
