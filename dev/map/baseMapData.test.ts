@@ -56,6 +56,11 @@ test.each([
   expect((await reply.json()).map((label) => label.name)).toContain(name);
 });
 
+test('the Capital Territory does not take the name of the state around it', async () => {
+  const { reply } = await tileAt(LABELS_PATH, { lat: -35.5, lon: 149, zoom: 7 });
+  expect((await reply.json()).map((label) => label.name)).not.toContain('New South Wales');
+});
+
 test.each([
   ['/base-map/2/2/0/light.svg', 404],
   ['/base-map/17/0/0/labels.json', 404],

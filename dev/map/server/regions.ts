@@ -27,6 +27,8 @@ const KINDS = {
 /** Points. A region this wide fills the screen, and its name no longer helps. */
 const WIDEST_NAMED = 400;
 const LAST_NAMED_ZOOM = 7;
+/** A radius in world units, about 30 km. In a smaller one the nearest town may lie outside. */
+const SMALLEST_NAMED_PROVINCE = 0.001;
 
 const best = <Item>(items: Item[], score: (item: Item) => number) =>
   items.map((item) => ({ item, score: score(item) })).reduce((a, b) => (b.score > a.score ? b : a))
@@ -71,6 +73,7 @@ export const provinces = once(async () => {
     return features
       .filter((shape) => shape.properties.gu === country)
       .map(heartOf)
+      .filter(({ radius }) => radius > SMALLEST_NAMED_PROVINCE)
       .flatMap((heart) => {
         const nearest = best(local, ({ x, y }) => -((x - heart.x) ** 2 + (y - heart.y) ** 2));
         const name = names.get(nearest.province);

@@ -1,13 +1,14 @@
 import { MAP_COLORS } from '@/components/map/mapColors';
 
-import { PICTURE_SIZE, type Tile, type TileStyle } from '../tiles';
+import { PICTURE_SIZE, type Tile, TILE_SIZE, tilesAcross, type TileStyle } from '../tiles';
 import { geographyAt } from './geography';
 import { ground } from './ground';
 import { areaPath, linePath, type Outline } from './outlines';
 
 const COLORS = {
-  ...MAP_COLORS,
-  satellite: { water: '#12305A', country: '#FFFFFFB3', province: '#FFFFFF80' },
+  light: { ...MAP_COLORS.light, river: MAP_COLORS.light.water },
+  dark: { ...MAP_COLORS.dark, river: '#1F3D4F' },
+  satellite: { water: '#12305A', river: '#12305A', country: '#FFFFFFB3', province: '#FFFFFF80' },
 };
 
 /** Runs from 0 at one zoom to 1 at another. */
@@ -22,7 +23,9 @@ export async function tilePicture(tile: Tile, style: TileStyle): Promise<string>
     ground(tile, style),
   ]);
   const colors = COLORS[style];
-  const sea = `M-1 -1H${PICTURE_SIZE + 1}V${PICTURE_SIZE + 1}H-1Z${areaPath(land, tile)}`;
+  // Antarctica's outline stops at the bottom of the world, and so must the sea.
+  const depth = tile.y === tilesAcross(zoom) - 1 ? TILE_SIZE : PICTURE_SIZE + 1;
+  const sea = `M-1 -1H${PICTURE_SIZE + 1}V${depth}H-1Z${areaPath(land, tile)}`;
   // Where the photograph turns to blur, drawn water keeps the shores sharp.
   const waterOpacity = style === 'satellite' ? ramp(zoom, 3, 7) : 1;
   const stroke = (lines: Outline[], color: string, width: number, dashes = 'none') =>
@@ -35,7 +38,7 @@ export async function tilePicture(tile: Tile, style: TileStyle): Promise<string>
     <g opacity="${waterOpacity}" fill="${colors.water}" fill-rule="evenodd">
       <path d="${sea}"/>
       <path d="${areaPath(lakes, tile)}"/>
-      ${zoom < 3 ? '' : stroke(rivers, colors.water, 0.75 + 2 * ramp(zoom, 3, 11))}
+      ${zoom < 3 ? '' : stroke(rivers, colors.river, 0.75 + 2 * ramp(zoom, 3, 11))}
     </g>
     ${zoom < 2 ? '' : stroke(provinces, colors.province, 0.6 + 0.6 * ramp(zoom, 2, 5), '4 2.5')}
     ${stroke(borders, colors.country, 0.5 + ramp(zoom, 1, 8))}
