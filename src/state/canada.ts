@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { PERIMETER_ACTIVE_DAYS } from '@/constants/limits';
 import { isHotspotList, isPerimeterList } from '@/models/canada/validate';
 import { findCountry } from '@/models/countries/countries';
-import { type Attempt, isOutdated, mayAsk, type Urgency } from '@/models/coverage/freshness';
+import { type Attempt, isDue, isOutdated, type Urgency } from '@/models/coverage/freshness';
 import { dayOf, startOf } from '@/models/days';
 import type { Box } from '@/models/geo/box';
 import type { Cell } from '@/models/geo/grid';
@@ -40,10 +40,11 @@ export function createCanadaLayers({ canada, clock }: Services, cache: Cache, de
     const requests = createRequests(clock, publishAttempt);
     let job: Job | undefined;
     let restoring: Promise<void> | undefined;
+    let untilCleared = new AbortController();
 
-    async function restore(): Promise<void> {
+    async function restore(signal: AbortSignal): Promise<void> {
       const { items, fetchedAt = null } = (await cache.readLayer(name)) ?? {};
-      if (isStoredList(items)) store.setState({ items, fetchedAt });
+      if (isStoredList(items) && !signal.aborted) store.setState({ items, fetchedAt });
     }
 
     async function replace(signal: AbortSignal): Promise<void> {
@@ -55,16 +56,20 @@ export function createCanadaLayers({ canada, clock }: Services, cache: Cache, de
     }
 
     async function ensure(urgency: Urgency): Promise<Attempt[]> {
-      await (restoring ??= restore());
+      const { signal } = untilCleared;
+      await (restoring ??= restore(signal));
+      if (signal.aborted || !device.getState().online) return [];
       const isWanting = isOutdated(store.getState().fetchedAt ?? 0, urgency, clock());
-      if (isWanting && device.getState().online && mayAsk(job?.attempt, urgency, clock())) {
-        job = requests.start('live', replace);
+      if (isDue(isWanting, job?.attempt, urgency, clock())) {
+        job = requests.start('live', name, replace);
         publishAttempt();
       }
       return requests.settled('live');
     }
 
     function clear(): void {
+      untilCleared.abort();
+      untilCleared = new AbortController();
       requests.cancel('live');
       job = undefined;
       store.setState(empty);

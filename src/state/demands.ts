@@ -1,8 +1,9 @@
 import { RECENT_DAYS, RING_MAX_AGE } from '@/constants/limits';
-import type { Attempt, Urgency } from '@/models/coverage/freshness';
+import { type Attempt, type Urgency, withinAge } from '@/models/coverage/freshness';
 import { lastDays } from '@/models/days';
 import { LIVE } from '@/models/fires/period';
-import { type Cell, cellsTouching } from '@/models/geo/grid';
+import { type Box, boxContains } from '@/models/geo/box';
+import { type Cell, cellAt, cellBox, cellsTouching } from '@/models/geo/grid';
 import type { Position } from '@/models/geo/position';
 import { exceedsBudget, periodOf } from '@/models/history/viewMode';
 import { cellsToFetchAround } from '@/models/places/ring';
@@ -30,34 +31,37 @@ export function createDemands(stores: CoreStores, clock: () => number) {
     return report.kind === 'place' ? report.place : locate.getState().fix;
   }
 
+  /** The edges of a view that frames a ring must not tell where in its cell the centre lies. */
+  function cellsToFetchInView(): Cell[] {
+    const [box, centre] = [camera.getState().viewport?.box, ringCentre()];
+    const framesRing = box && centre && boxContains(box, centre);
+    return framesRing ? cellsTouching(fromAnywhereInCell(box, centre)) : viewCells();
+  }
+
   async function ring(urgency: Urgency): Promise<Attempt[]> {
     const centre = ringCentre();
     if (!centre) return [];
-    const maxAge = Math.min(urgency.maxAge, RING_MAX_AGE);
-    const fetching = fires.ensure(cellsToFetchAround(centre), period(), { ...urgency, maxAge });
-    void fires.restore(cellsToFetchAround(centre), lastDays(RECENT_DAYS, clock()));
+    const cells = cellsToFetchAround(centre);
+    const fetching = fires.ensure(cells, period(), withinAge(RING_MAX_AGE, urgency));
+    void fires.restore(cells, lastDays(RECENT_DAYS, clock()));
     return fetching;
   }
 
   async function view(urgency: Urgency): Promise<Attempt[]> {
-    const cells = viewCells();
-    return exceedsBudget(cells.length, period()) ? [] : fires.ensure(cells, period(), urgency);
+    if (exceedsBudget(viewCells().length, period())) return [];
+    return fires.ensure(cellsToFetchInView(), period(), urgency);
   }
 
   /** The country, the saved rings and the live view go together, so that they share requests. */
   async function detections(urgency: Urgency): Promise<Attempt[]> {
     const rings = [...new Set(places.getState().saved.flatMap(cellsToFetchAround))];
-    const isLive = period() === LIVE;
     const cells = new Set([
       ...settings.getState().country.cells,
       ...rings,
-      ...(isLive ? viewCells() : []),
+      ...(period() === LIVE ? cellsToFetchInView() : []),
     ]);
-    const fetching = [
-      ring(urgency),
-      fires.ensure([...cells], LIVE, urgency),
-      isLive ? [] : view(urgency),
-    ];
+    // A live view asks for itself too: without a key, open sea is fetched only when it is alone.
+    const fetching = [ring(urgency), fires.ensure([...cells], LIVE, urgency), view(urgency)];
     void fires.restore(rings, lastDays(RECENT_DAYS, clock()));
     return (await Promise.all(fetching)).flat();
   }
@@ -73,4 +77,15 @@ export function createDemands(stores: CoreStores, clock: () => number) {
   }
 
   return { period, viewCells, ringCentre, ring, view, detections, canada };
+}
+
+/** All the ground that a box sweeps as it follows a position over the whole of its cell. */
+function fromAnywhereInCell(box: Box, { lat, lon }: Position): Box {
+  const cell = cellBox(cellAt(lat, lon));
+  return {
+    west: box.west + cell.west - lon,
+    south: box.south + cell.south - lat,
+    east: box.east + cell.east - lon,
+    north: box.north + cell.north - lat,
+  };
 }

@@ -31,6 +31,7 @@ export function keepCurrent(
 ): () => void {
   const { settings, device, fires, camera, panels, locate, places } = stores;
   let sliding: ReturnType<typeof setTimeout> | undefined;
+  let hasReconnected = false;
 
   /** The first round waits for the view, so that it shares the country's requests. */
   async function fetchAll(urgency: Urgency): Promise<Attempt[]> {
@@ -95,13 +96,15 @@ export function keepCurrent(
     ),
 
     device.subscribe(({ now, online, inFront }, before) => {
+      hasReconnected ||= online && !before.online;
       if (!inFront) return;
       const viewMode = validAt(settings.getState().viewMode, now);
       if (now !== before.now && viewMode !== settings.getState().viewMode)
         settings.change({ viewMode });
       // The tick is what notices a checkpoint, or that a failure has been left alone long enough.
-      if (before.inFront) void fetchAll(online && !before.online ? RETRY : ROUTINE);
-      else void fetchAllAloud();
+      const fetching = fetchAll(hasReconnected ? RETRY : ROUTINE);
+      hasReconnected = false;
+      if (!before.inFront) void fetching.then(refresh.reportFailures);
     }),
   ];
 

@@ -36,6 +36,7 @@ export function createLocateStore(location: LocationService, device: DeviceStore
     if (access === 'denied' || access === 'servicesOff')
       return void update({ ...OFF, status: access });
     update({ status: 'seeking', approximate: access === 'approximate' });
+    if (!device.getState().inFront) return;
 
     const giveUp = () => update({ status: 'noFix' });
     const patience = setTimeout(giveUp, FIX_TIMEOUT);

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { MAX_CONCURRENT_REQUESTS } from '@/constants/limits';
-import { type Attempt, mayAsk, ROUTINE } from '@/models/coverage/freshness';
+import { type Attempt, type Failure, isPaused } from '@/models/coverage/freshness';
 import { reasonOf } from '@/models/failure';
 
 /** Requests of one errand are cancelled and awaited together. */
@@ -10,12 +10,15 @@ export type Errand = 'live' | 'past';
 export interface Job {
   attempt: Attempt;
   settled: Promise<Attempt>;
+  cancel(): void;
 }
 
 interface RunningJob extends Job {
   errand: Errand;
-  cancel(): void;
+  name: string;
 }
+
+export type Requests = ReturnType<typeof createRequests>;
 
 /** Runs one service's requests a few at a time, and records how each one ends. */
 export function createRequests(clock: () => number, onChange: () => void) {
@@ -23,12 +26,12 @@ export function createRequests(clock: () => number, onChange: () => void) {
   const running = new Set<RunningJob>();
   const startedSinceIdle = { live: 0, past: 0 };
   /** A refused key would be refused again, so the requests behind it are not sent. */
-  let refusal: Attempt | undefined;
+  let refusal: Failure | undefined;
 
   const jobsOf = (errand: Errand) => Array.from(running).filter((job) => job.errand === errand);
 
   async function attemptTask(task: () => Promise<void>): Promise<Attempt> {
-    if (refusal && !mayAsk(refusal, ROUTINE, clock())) return refusal;
+    if (refusal && isPaused(refusal, clock())) return refusal;
     try {
       await task();
       return { state: 'answered' };
@@ -39,7 +42,10 @@ export function createRequests(clock: () => number, onChange: () => void) {
     }
   }
 
-  function start(errand: Errand, task: (signal: AbortSignal) => Promise<void>): Job {
+  /** A job of this name that is already under way is returned instead. */
+  function start(errand: Errand, name: string, task: (signal: AbortSignal) => Promise<void>): Job {
+    const twin = jobsOf(errand).find((other) => other.name === name);
+    if (twin) return twin;
     const connection = new AbortController();
     let announce: (attempt: Attempt) => void;
     function end(attempt: Attempt): void {
@@ -50,6 +56,7 @@ export function createRequests(clock: () => number, onChange: () => void) {
     }
     const job: RunningJob = {
       errand,
+      name,
       attempt: { state: 'loading' },
       settled: new Promise((resolve) => (announce = resolve)),
       cancel() {

@@ -1,5 +1,6 @@
 import { FAILURE_REASONS, type FailureReason } from '../failure';
 import { type Attempt, isYoungerThan } from './freshness';
+import { worthAFile } from './regions';
 import { type Batch, isFinal } from '../fires/batch';
 import type { Feed } from '../fires/feeds';
 import { type Period, type Slot, slotsOf } from '../fires/period';
@@ -63,17 +64,21 @@ export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Sco
   let [oldest, newest] = [Infinity, -Infinity];
 
   function note(feed: Feed, slot: Slot, cell: Cell, batch?: Batch, attempt?: Attempt): void {
-    const failed = attempt?.state === 'failed' ? attempt.reason : null;
-    loading ||= attempt?.state === 'loading';
-    failure ??= failed;
-    if (!batch) {
-      gaps.add(attempt?.state === 'loading' ? 'loading' : ledger.explain(slot, cell, failed));
-      missing.add(feed);
-    } else if (!batch.absent) {
-      batches.add(batch);
-      if (isFinal(batch, slot, ledger.now)) return;
+    const isSettled = batch && isFinal(batch, slot, ledger.now);
+    if (batch && !isSettled)
       [oldest, newest] = [Math.min(oldest, batch.fetchedAt), Math.max(newest, batch.fetchedAt)];
+    if (batch && !batch.absent) {
+      batches.add(batch);
+      if (isSettled) return;
     }
+    const failed = attempt?.state === 'failed' ? attempt.reason : null;
+    const isLoading = attempt?.state === 'loading';
+    loading ||= isLoading;
+    failure ??= failed;
+    // A feed that was absent and is now asked for may have turned up since.
+    if (batch && !(batch.absent && (failed || isLoading))) return;
+    gaps.add(isLoading ? 'loading' : ledger.explain(slot, cell, failed));
+    missing.add(feed);
   }
 
   for (const slot of slotsOf(period)) {
@@ -108,4 +113,14 @@ export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Sco
     failure,
     batches: Array.from(batches),
   };
+}
+
+/** Without a key the sea beside land is not kept current, so once it lags it counts as left out. */
+export function keylessCoverageOf(ledger: Ledger, scope: Scope): Coverage {
+  const whole = coverageOf(ledger, scope);
+  const land = coverageOf(ledger, { ...scope, cells: worthAFile(scope.cells) });
+  const seaLags = (['checkedAt', 'stale', 'failure'] as const).some(
+    (fact) => whole[fact] !== land[fact],
+  );
+  return seaLags ? { ...land, gap: land.gap ?? 'beyondFiles' } : whole;
 }

@@ -3,7 +3,7 @@ import { MAX_DAYS_PER_REQUEST } from '@/constants/limits';
 import { type Day, type DayRange, daysIn } from '../days';
 import { type Availability, type Processing, processingFor } from './availability';
 import { mergeCells } from './mergeCells';
-import { canBurn, regionsCovering } from './regions';
+import { regionsCovering, worthAFile } from './regions';
 import { liveDaysAt } from '../fires/batch';
 import { type Feed, FEEDS, LIVE_FEEDS } from '../fires/feeds';
 import { LIVE, type Slot } from '../fires/period';
@@ -31,15 +31,15 @@ export function planLive(
   now: number,
 ): FireRequest[] {
   const days = liveDaysAt(now);
-  const worthAFile = wanted.some(canBurn) ? canBurn : () => true;
+  const cells = mapKey ? wanted : worthAFile(wanted);
   return LIVE_FEEDS.flatMap((feed): FireRequest[] => {
     const isDue = dueIn(feed, LIVE);
-    const due = wanted.filter(isDue);
+    const due = cells.filter(isDue);
     if (mapKey) {
       const via = { kind: 'area', mapKey, processing: 'NRT' } as const;
       return mergeCells(due, isDue).map((box) => ({ feed, box, days, via }));
     }
-    return regionsCovering(due.filter(worthAFile)).map(({ name, box }) => ({
+    return regionsCovering(due).map(({ name, box }) => ({
       feed,
       box,
       days,

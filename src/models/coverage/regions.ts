@@ -32,9 +32,12 @@ const REGIONS: Region[] = [
 
 const FIRE_LIMIT_LATITUDE = 75;
 
-/** Open sea and the high Arctic alone are not worth downloading the whole world for. */
 export const canBurn = (cell: Cell) =>
   isLandCell(cell) && cellBox(cell).south < FIRE_LIMIT_LATITUDE;
+
+/** Open sea and the high Arctic are worth the whole world's file only when nothing else is wanted. */
+export const worthAFile = (cells: readonly Cell[]) =>
+  cells.some(canBurn) ? cells.filter(canBurn) : cells;
 
 /** A few regional files that wholly cover the cells, or else the global one. */
 export function regionsCovering(cells: readonly Cell[]): Region[] {

@@ -34,8 +34,8 @@ export function slotsServed(days: DayRange, askedAt: number): Slot[] {
   return spansLiveWindow(days, askedAt) ? [LIVE, ...daysIn(days)] : daysIn(days);
 }
 
-/** A final day never goes stale. An absent one is never final, since FIRMS fills gaps later. */
+/** A final day never goes stale. */
 export function isFinal(batch: Batch, slot: Slot, now: number): boolean {
-  if (slot === LIVE || batch.absent) return false;
+  if (slot === LIVE) return false;
   return batch.fetchedAt >= endOf(slot) + FINAL_AFTER && batch.fetchedAt <= now;
 }

@@ -67,12 +67,20 @@ export class Holdings {
 
   /** Frees the days before this one, except where they are a cell's live window. */
   releaseBefore(firstKept: Day): void {
+    const spared = FEEDS.flatMap((feed) => this.liveUnitsBefore(firstKept, feed));
     this.batches.dropSlots((slot) => slot !== LIVE && slot < firstKept);
+    spared.forEach(({ day, cell, batch }) => this.batches.set(batch.feed, day, [cell], batch));
     this.blocks.forEach(({ feed, day, cell }, key) => {
-      if (day >= firstKept) return;
-      const live = this.batchesOf(feed, LIVE)[cell];
-      if (!live || !daysIn(liveDaysAt(live.fetchedAt)).includes(day)) this.blocks.delete(key);
+      if (!this.batchesOf(feed, day)[cell]) this.blocks.delete(key);
     });
+  }
+
+  private liveUnitsBefore(firstKept: Day, feed: Feed) {
+    return this.batchesOf(feed, LIVE).flatMap((window, cell) =>
+      (window ? daysIn(liveDaysAt(window.fetchedAt)) : [])
+        .filter((day) => day < firstKept)
+        .map((day) => ({ day, cell, batch: this.batchesOf(feed, day)[cell]! })),
+    );
   }
 
   private acceptDay({ batch, day, cells, blocks }: DayShare): DayShare {

@@ -1,6 +1,10 @@
-import { RING_MAX_AGE } from '@/constants/limits';
-import type { Availability } from '@/models/coverage/availability';
-import { isOutdated, mayAsk, type Urgency } from '@/models/coverage/freshness';
+import {
+  type Attempt,
+  isDue,
+  isOutdated,
+  ROUTINE,
+  type Urgency,
+} from '@/models/coverage/freshness';
 import {
   type DueTest,
   type Extent,
@@ -19,6 +23,7 @@ import type { FireReply, FireSource } from '@/services/firms/fireSource';
 import { createRequests, type Errand, type Job } from '../requests';
 import type { SettingsStore } from '../settings';
 import type { Library } from './library';
+import { createSourceList } from './sourceList';
 
 interface FetcherOptions {
   firms: FireSource;
@@ -33,8 +38,8 @@ const NO_REPLY: FireReply = { blocks: [], rowCount: 0, skippedRows: 0, newestAt:
 /** Asks FIRMS for whatever is wanted and not held, and remembers who is fetching what. */
 export function createFetcher({ firms, clock, library, settings, onChange }: FetcherOptions) {
   const requests = createRequests(clock, onChange);
+  const sources = createSourceList(firms, requests, clock);
   const jobs = new CellTable<Job>();
-  let sources: { job?: Job; list?: Availability; fetchedAt: number } = { fetchedAt: 0 };
 
   const dueTest =
     (urgency: Urgency, now: number): DueTest =>
@@ -42,19 +47,29 @@ export function createFetcher({ firms, clock, library, settings, onChange }: Fet
       const [batches, tried] = [library.holdings().batchesOf(feed, slot), jobs.cells(feed, slot)];
       return (cell) => {
         const batch = batches[cell];
-        const isWanting =
-          !batch || (!isFinal(batch, slot, now) && isOutdated(batch.fetchedAt, urgency, now));
-        return isWanting && mayAsk(tried[cell]?.attempt, urgency, now);
+        // FIRMS fills gaps later, so a day that it lacked is asked about again.
+        if (batch && !batch.absent && isFinal(batch, slot, now)) return false;
+        const isWanting = !batch || isOutdated(batch.fetchedAt, urgency, now);
+        return isDue(isWanting, tried[cell]?.attempt, urgency, now);
       };
     };
 
-  function launch(errand: Errand, extents: (FireRequest | Extent)[], fetchedAt: number): void {
+  /** `plannedAt` is the time of what the plan relied on: the clock, or the list of sources. */
+  function launch(
+    errand: Errand,
+    extents: (FireRequest | Extent)[],
+    plannedAt: number,
+    now: number,
+  ) {
     for (const extent of extents) {
       const { feed, box, days } = extent;
       const absent = !('via' in extent);
+      const fetchedAt = absent ? plannedAt : now;
       const countryCode = settings.getState().country.code;
       const asked = { id: library.nextBatchId(), feed, box, days, fetchedAt, countryCode, absent };
-      const job = requests.start(errand, async (signal) => {
+      const job: Job = requests.start(errand, JSON.stringify(extent), async (signal) => {
+        // An outdated plan may name days that its source lacks, which would look like "no fires".
+        if (isOutdated(plannedAt, ROUTINE, clock())) return job.cancel();
         const { blocks, ...counts } = absent ? NO_REPLY : await firms.detections(extent, signal);
         await library.add({ ...asked, ...counts }, blocks, signal);
       });
@@ -63,38 +78,18 @@ export function createFetcher({ firms, clock, library, settings, onChange }: Fet
         jobs.set(feed, slot, cells, job);
     }
     if (extents.length > 0) onChange();
-  }
-
-  async function freshSources(
-    mapKey: string,
-    { insist }: Urgency,
-  ): Promise<Availability | undefined> {
-    const urgency = { insist, maxAge: RING_MAX_AGE };
-    const isFresh = () => sources.job?.attempt.state === 'answered';
-    const askedAt = clock();
-    if (
-      (!isFresh() || isOutdated(sources.fetchedAt, urgency, askedAt)) &&
-      mayAsk(sources.job?.attempt, urgency, askedAt)
-    ) {
-      const asking: typeof sources = (sources = { fetchedAt: askedAt });
-      asking.job = requests.start('past', async (signal) => {
-        asking.list = await firms.availability(mapKey, signal);
-      });
-      onChange();
-    }
-    await sources.job?.settled;
-    return isFresh() ? sources.list : undefined;
+    return requests.settled(errand);
   }
 
   return {
     requests,
     attemptsOf: jobs.cells.bind(jobs),
-    /** The request for the days that each source holds, on which all past days wait. */
-    sourcesAttempt: () => sources.job?.attempt,
+    sourcesAttempt: sources.attempt,
 
-    fetchLive(cells: readonly Cell[], urgency: Urgency): void {
+    fetchLive(cells: readonly Cell[], urgency: Urgency): Promise<Attempt[]> {
       const now = clock();
-      launch('live', planLive(cells, dueTest(urgency, now), settings.getState().mapKey, now), now);
+      const planned = planLive(cells, dueTest(urgency, now), settings.getState().mapKey, now);
+      return launch('live', planned, now, now);
     },
 
     async fetchDays(cells: readonly Cell[], days: DayRange, urgency: Urgency, signal: AbortSignal) {
@@ -103,24 +98,22 @@ export function createFetcher({ firms, clock, library, settings, onChange }: Fet
       const isAnyDue = FEEDS.some((feed) =>
         daysIn(days).some((day) => cells.some(dueIn(feed, day))),
       );
-      const availability = mapKey && isAnyDue && (await freshSources(mapKey, urgency));
-      if (!availability || signal.aborted) return;
+      if (!mapKey || !isAnyDue) return requests.settled('past');
+
+      const listing = sources.current(mapKey, urgency);
+      onChange();
+      const attempt = await listing.job.settled;
+      if (!listing.availability || signal.aborted) return [attempt];
       const now = clock();
-      const { requests: planned, absent } = planDays(
-        cells,
-        days,
-        dueTest(urgency, now),
-        mapKey,
-        availability,
-      );
-      launch('past', [...absent, ...planned], now);
+      const plan = planDays(cells, days, dueTest(urgency, now), mapKey, listing.availability);
+      return launch('past', [...plan.absent, ...plan.requests], listing.askedAt, now);
     },
 
     forgetBefore: (firstKept: Day) => jobs.dropSlots((slot) => slot !== LIVE && slot < firstKept),
 
     forgetAll(): void {
       jobs.dropSlots(() => true);
-      sources = { fetchedAt: 0 };
+      sources.forget();
       requests.forgetRefusal();
     },
   };

@@ -2,7 +2,13 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { RECENT_DAYS } from '@/constants/limits';
-import { type Coverage, coverageOf, type Ledger, type Scope } from '@/models/coverage/coverage';
+import {
+  type Coverage,
+  coverageOf,
+  keylessCoverageOf,
+  type Ledger,
+  type Scope,
+} from '@/models/coverage/coverage';
 import type { Attempt, Urgency } from '@/models/coverage/freshness';
 import { canBurn } from '@/models/coverage/regions';
 import { lastDays } from '@/models/days';
@@ -60,8 +66,11 @@ export function createFireStore({ firms, clock, cache, settings, device }: FireS
 
   const batchesOf: Ledger['batchesOf'] = (feed, slot) => library.holdings().batchesOf(feed, slot);
   const status = () => ({
-    cover: (scope: Scope) =>
-      coverageOf({ now: clock(), batchesOf, attemptsOf: fetcher.attemptsOf, explain }, scope),
+    cover(scope: Scope): Coverage {
+      const ledger = { now: clock(), batchesOf, attemptsOf: fetcher.attemptsOf, explain };
+      const readsFiles = scope.period === LIVE && !settings.getState().mapKey;
+      return readsFiles ? keylessCoverageOf(ledger, scope) : coverageOf(ledger, scope);
+    },
     progress: fetcher.requests.progress('past'),
   });
   const everything = () => ({ select: createSelector(library.holdings()), ...status() });
@@ -95,9 +104,8 @@ export function createFireStore({ firms, clock, cache, settings, device }: FireS
     await restore(cells, period);
     if (signal.aborted || !device.getState().online) return [];
     if (urgency.insist) fetcher.requests.forgetRefusal();
-    if (period === LIVE) fetcher.fetchLive(cells, urgency);
-    else await fetcher.fetchDays(cells, period, urgency, signal);
-    return fetcher.requests.settled(errandOf(period));
+    if (period === LIVE) return fetcher.fetchLive(cells, urgency);
+    return fetcher.fetchDays(cells, period, urgency, signal);
   }
 
   function cancel(errand: Errand): void {
