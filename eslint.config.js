@@ -21,7 +21,7 @@ module.exports = defineConfig([
   { ignores: ['build', 'test-results', 'android', 'ios', '**/.expo'] },
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@(assets)?/', 'import/resolver': { typescript: true } },
     rules: {
       eqeqeq: 'error',
       'import/order': [
