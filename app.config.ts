@@ -76,7 +76,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The module links Core Motion, and Apple refuses such a build without a text.
+        motionUsagePermission: 'Emberglass never asks for or reads your motion activity.',
       },
     ],
     [

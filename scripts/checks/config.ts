@@ -17,6 +17,8 @@ interface IntrospectedConfig {
 }
 
 const IOS_LOCATION = ['NSLocationWhenInUseUsageDescription'];
+/** The App Store demands this text of any app that holds expo-location. The app never asks. */
+const IOS_UNASKED = ['NSMotionUsageDescription'];
 const ANDROID_LOCATION = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'];
 /** Android grants these without asking. */
 const ANDROID_NETWORK = ['INTERNET', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE'];
@@ -47,7 +49,7 @@ const { locales, _internal }: IntrospectedConfig = JSON.parse(
 );
 
 const { infoPlist } = _internal.modResults.ios;
-expectExactly('iOS permissions', usageKeys(infoPlist), IOS_LOCATION);
+expectExactly('iOS purpose texts', usageKeys(infoPlist), [...IOS_LOCATION, ...IOS_UNASKED]);
 expectExactly('iOS background modes', (infoPlist.UIBackgroundModes ?? []) as string[], []);
 for (const [language, file] of Object.entries(locales)) {
   const { ios }: { ios: object } = JSON.parse(readFileSync(file, 'utf8'));
