@@ -23,6 +23,8 @@ const services = createServices({
     photonOrigin: process.env.EXPO_PUBLIC_PHOTON_ORIGIN || DEFAULTS.photonOrigin,
   },
   userAgent: `Emberglass/${APP_VERSION}`,
+  // The phone's HTTP cache would pass an old reply off as new, and keep searches and the key on disk.
+  headers: { 'Cache-Control': 'no-cache, no-store' },
   sharing: createSharing(),
 });
 

@@ -4,7 +4,6 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import pLimit from 'p-limit';
 
 import type { ServiceAddresses } from '@/constants/addresses';
 
@@ -24,12 +23,16 @@ interface Setup extends Pick<Services, 'builtInMapKey' | 'sharing'> {
   addresses: ServiceAddresses;
   /** Sent to the geocoder, which refuses stock ones. */
   userAgent?: string;
+  /** Sent with every request. A browser must set none. */
+  headers?: Record<string, string>;
 }
 
-export function createServices({ addresses, userAgent, ...handedIn }: Setup): Services {
+export function createServices({ addresses, userAgent, headers, ...handedIn }: Setup): Services {
   const clock = () => Date.now();
-  const http = createHttp(fetch);
-  const inTurn = pLimit(1);
+  const http = createHttp((url, init) =>
+    // A cookie would let a service tie one search or area to the next.
+    fetch(url, { ...init, headers: { ...headers, ...init.headers }, credentials: 'omit' }),
+  );
   const locales = getLocales();
   return {
     ...handedIn,
@@ -49,8 +52,7 @@ export function createServices({ addresses, userAgent, ...handedIn }: Setup): Se
     }),
     createGeocoder: (language) =>
       createPhotonClient({ http, origin: addresses.photonOrigin, language, userAgent }),
-    // Two opens at once would each start expo-sqlite's WebAssembly build, and one would fail.
-    sql: { openDatabaseAsync: (name) => inTurn(openDatabaseAsync, name), deleteDatabaseAsync },
+    sql: { openDatabaseAsync, deleteDatabaseAsync },
     keyValue: AsyncStorage,
     location: createLocationService(),
     network: createNetwork(),

@@ -8,10 +8,10 @@ afterEach(() => jest.useRealTimers());
 
 /** Reads a reply that sends each chunk after a pause, and gives its text or why it failed. */
 async function readTrickle(chunks, pause, headers = {}) {
-  const http = createHttp(async (_, { signal }) => {
+  const http = createHttp(async () => {
+    // As can happen on iOS, an abort does not end a read.
     const read = () =>
       new Promise((resolve, reject) => {
-        signal.onabort = reject;
         setTimeout(
           () =>
             chunks[0] instanceof Error
@@ -43,6 +43,13 @@ test('20 s of silence, or 2 minutes in all, is a timeout', async () => {
 
 test('a connection that breaks mid-reply is a failure, not a short reply', async () => {
   expect(await readTrickle([...letters(2), new Error()], 1)).toBe('unreachable');
+});
+
+test('a reply that ends short of its announced length is a failure, unless it was compressed', async () => {
+  const announced = { 'content-length': 3 };
+  expect(await readTrickle(letters(2), 1, announced)).toBe('unreachable');
+  expect(await readTrickle(letters(3), 1, announced)).toBe('aaa');
+  expect(await readTrickle(letters(2), 1, { ...announced, 'content-encoding': 'gzip' })).toBe('aa');
 });
 
 test('a reply over 64 MB is refused, announced or not', async () => {

@@ -28,19 +28,23 @@ export interface Http {
 export function createHttp(fetch: Fetch): Http {
   const stream: Http['stream'] = async (url, onText, options = {}) => {
     const { signal, headers, idleTimeout = REPLY_IDLE_TIMEOUT } = options;
-    const connection = new AbortController();
-    const hangUp = () => connection.abort();
-    const deadline = setTimeout(hangUp, REPLY_TOTAL_TIMEOUT);
-    signal?.addEventListener('abort', hangUp);
-    if (signal?.aborted) hangUp();
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    // On iOS, a read of a connection that broke before it began never settles, even on an abort.
+    const abortRejection = new Promise<never>((_, reject) => {
+      controller.signal.addEventListener('abort', reject);
+    });
+    const deadline = setTimeout(abortRequest, REPLY_TOTAL_TIMEOUT);
+    signal?.addEventListener('abort', abortRequest);
+    if (signal?.aborted) abortRequest();
 
     /** Only waits on the network count as idle, not the time that we spend reading. */
     async function fromNetwork<T>(pending: Promise<T>): Promise<T> {
-      const idle = setTimeout(hangUp, idleTimeout);
+      const idle = setTimeout(abortRequest, idleTimeout);
       try {
-        return await pending;
+        return await Promise.race([abortRejection, pending]);
       } catch {
-        const timedOut = connection.signal.aborted && !signal?.aborted;
+        const timedOut = controller.signal.aborted && !signal?.aborted;
         throw new ServiceFailure(timedOut ? 'timeout' : 'unreachable');
       } finally {
         clearTimeout(idle);
@@ -48,13 +52,12 @@ export function createHttp(fetch: Fetch): Http {
     }
 
     try {
-      const reply = await fromNetwork(fetch(url, { signal: connection.signal, headers }));
+      const reply = await fromNetwork(fetch(url, { signal: controller.signal, headers }));
       const reader = reply.body?.getReader();
       const decoder = new TextDecoder();
       let bytes = 0;
-      if (Number(reply.headers.get('content-length')) > MAX_REPLY_BYTES) {
-        throw new ServiceFailure('tooLarge');
-      }
+      const announced = Number(reply.headers.get('content-length'));
+      if (announced > MAX_REPLY_BYTES) throw new ServiceFailure('tooLarge');
       while (reader) {
         const { done, value } = await fromNetwork(reader.read());
         if (done) break;
@@ -62,13 +65,17 @@ export function createHttp(fetch: Fetch): Http {
         if (bytes > MAX_REPLY_BYTES) throw new ServiceFailure('tooLarge');
         await onText(decoder.decode(value, { stream: true }));
       }
+      // On Android, a connection that broke before the first read ends as if the reply were whole.
+      if (bytes < announced && !reply.headers.has('content-encoding')) {
+        throw new ServiceFailure('unreachable');
+      }
       return { status: reply.status, headers: reply.headers };
     } catch (error) {
-      hangUp();
+      abortRequest();
       throw error;
     } finally {
       clearTimeout(deadline);
-      signal?.removeEventListener('abort', hangUp);
+      signal?.removeEventListener('abort', abortRequest);
     }
   };
 
