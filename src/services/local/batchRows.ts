@@ -1,29 +1,45 @@
+import * as z from 'zod/mini';
+
 import type { Batch } from '@/models/fires/batch';
-import type { Feed } from '@/models/fires/feeds';
-import type { Box } from '@/models/geo/box';
+import { FEEDS } from '@/models/fires/feeds';
 
-import type { Sql } from './database';
+import { firstValue, type Sql } from './database';
 
-interface BatchRow extends Box {
-  id: number;
-  feed: Feed;
-  first_day: number;
-  last_day: number;
-  fetched_at: number;
-  country_code: string;
-  absent: number;
-  row_count: number;
-  skipped_rows: number;
-  newest_at: number | null;
-}
+/** The last instant that a Date can hold. */
+const END_OF_TIME = 8.64e15;
 
+export const storedTime = z.number().check(z.gte(0), z.lte(END_OF_TIME));
+
+const batchRow = z.object({
+  // Ids follow the clock.
+  id: storedTime,
+  feed: z.enum(FEEDS),
+  west: z.number(),
+  south: z.number(),
+  east: z.number(),
+  north: z.number(),
+  first_day: z.int(),
+  last_day: z.int(),
+  fetched_at: storedTime,
+  country_code: z.string(),
+  absent: z.literal([0, 1]),
+  row_count: z.int(),
+  skipped_rows: z.int(),
+  newest_at: z.nullable(storedTime),
+});
+
+export const lastBatchId = (sql: Sql) =>
+  firstValue(sql, `SELECT max(id) FROM batches WHERE id <= ${END_OF_TIME}`);
+
+/** A damaged batch is left out, and with it all that it vouches for. */
 export async function readBatches(sql: Sql, ids: number[]): Promise<Map<number, Batch>> {
-  const rows = await sql.getAllAsync<BatchRow>(
+  const rows = await sql.getAllAsync(
     'SELECT * FROM batches WHERE id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(ids)],
   );
+  const sound = rows.flatMap((row) => batchRow.safeParse(row).data ?? []);
   return new Map(
-    rows.map(({ id, feed, west, south, east, north, ...row }) => [
+    sound.map(({ id, feed, west, south, east, north, ...row }) => [
       id,
       {
         id,

@@ -5,7 +5,7 @@ import { LIVE, type Period } from '@/models/fires/period';
 import type { Cell } from '@/models/geo/grid';
 
 import { finish } from '../breathe';
-import { writeBatch } from './batchRows';
+import { lastBatchId, storedTime, writeBatch } from './batchRows';
 import { CACHE_FILE, CACHE_MIGRATIONS } from './cacheSchema';
 import {
   createDatabase,
@@ -19,8 +19,9 @@ import { parseJson } from './json';
 import { decodeUnits, readUnits } from './readUnits';
 import { writeUnits } from './writeUnits';
 
-/** How SQLite words a damaged file. */
-const DAMAGE = /malformed|not a database|corrupt|no such (table|column)|unsupported file format/i;
+/** How SQLite words a damaged file, header or schema. */
+const DAMAGE =
+  /malformed|not a database|corrupt|file format|readonly|no such (table|column)|already exists|has \d+ columns/i;
 
 export type Cache = ReturnType<typeof createCache>;
 
@@ -44,9 +45,7 @@ export function createCache(
   }
 
   return {
-    async lastBatchId(): Promise<number> {
-      return (await orNull(read((sql) => firstValue(sql, 'SELECT max(id) FROM batches')))) ?? 0;
-    },
+    lastBatchId: async () => (await orNull(read(lastBatchId))) ?? 0,
 
     async readFires(cells: readonly Cell[], period: Period): Promise<Delivery> {
       const stored = await orNull(read((sql) => readUnits(sql, cells, period)));
@@ -67,10 +66,11 @@ export function createCache(
     },
 
     async readLayer(name: string): Promise<{ fetchedAt: number; items: unknown } | null> {
-      type Row = { fetched_at: number; json: string };
+      type Row = { fetched_at: unknown; json: string };
       const query = 'SELECT * FROM layers WHERE name = ?';
       const row = (await orNull(read((sql) => sql.getAllAsync<Row>(query, [name]))))?.[0];
-      return row ? { fetchedAt: row.fetched_at, items: parseJson(row.json) } : null;
+      const fetchedAt = storedTime.safeParse(row?.fetched_at).data;
+      return row && fetchedAt ? { fetchedAt, items: parseJson(row.json) } : null;
     },
 
     async writeLayer(name: string, fetchedAt: number, items: unknown): Promise<void> {

@@ -18,6 +18,8 @@ export type SettingsFile = ReturnType<typeof createSettingsFile>;
 
 /** Each setting is a JSON entry of its own, so that damage to one cannot reach the others. */
 export function createSettingsFile(storage: KeyValueStore) {
+  const changed: Partial<Settings> = {};
+
   async function readEntries(names: string[]): Promise<Record<string, unknown>> {
     const entries = await storage.multiGet(['version', ...names].map((name) => PREFIX + name));
     const stored = Object.fromEntries(
@@ -30,9 +32,11 @@ export function createSettingsFile(storage: KeyValueStore) {
   return {
     read: async () => readSettings(await readEntries(Object.keys(DEFAULT_SETTINGS))),
 
+    /** Earlier changes go along, in case one of them could not be stored. */
     async write(changes: Partial<Settings>): Promise<void> {
+      Object.assign(changed, changes);
       await readEntries([]);
-      const entries = Object.entries({ version: VERSION, ...changes });
+      const entries = Object.entries({ version: VERSION, ...changed });
       await storage.multiSet(
         entries.map(([name, value]) => [PREFIX + name, JSON.stringify(value)]),
       );

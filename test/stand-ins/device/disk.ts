@@ -14,6 +14,7 @@ export async function createDisk() {
   const sqlite = await loadSqlite();
   const files = new Map<string, Database>();
   const entries = new Map<string, string>();
+  const limited = new WeakSet<Database>();
   let isFull = false;
   let run = { stepsLeft: Infinity };
 
@@ -27,27 +28,25 @@ export async function createDisk() {
     files.delete(name);
   }
 
-  /** Exporting reopens a file, which drops its open transaction and its size limit. */
-  const reopenFiles = () => files.forEach((file) => file.export());
+  function limitToDisk(file: Database): Database {
+    // SQLite raises a lower limit to the file's present size.
+    if (limited.has(file) !== isFull) file.run(`PRAGMA max_page_count = ${isFull ? 1 : 1e9}`);
+    limited[isFull ? 'add' : 'delete'](file);
+    return file;
+  }
 
   /** Storage for one run of the app. The run before it is stopped wherever it had got to. */
   function mount(): { sql: SqlEngine; keyValue: KeyValueStore } {
     run.stepsLeft = 0;
-    reopenFiles();
+    files.forEach(dropOpenTransaction);
     const thisRun = (run = { stepsLeft: Infinity });
     const open = new Set<string>();
     const step = async <Result>(work: () => Result) =>
       thisRun.stepsLeft-- > 0 ? work() : new Promise<never>(() => {});
 
     function connect(name: string): Sql {
-      let isLimited = false;
       const onFile = <Result>(work: (file: Database) => Result) =>
-        step(() => {
-          // SQLite raises a lower limit to the file's present size.
-          if (isLimited !== isFull) fileAt(name).run(`PRAGMA max_page_count = ${isFull ? 1 : 1e9}`);
-          isLimited = isFull;
-          return work(fileAt(name));
-        });
+        step(() => work(limitToDisk(fileAt(name))));
       fileAt(name);
       open.add(name);
       return {
@@ -90,6 +89,7 @@ export async function createDisk() {
     query: <Row>(name: string, source: string, params: SqlValue[] = []) =>
       rowsOf<Row>(fileAt(name), source, params),
     runScript: (name: string, source: string) => void fileAt(name).run(source),
+    fileNames: () => Array.from(files.keys()).sort(),
     readFile: (name: string) => fileAt(name).export(),
     writeFile(name: string, bytes: Uint8Array): void {
       deleteFile(name);
@@ -98,6 +98,14 @@ export async function createDisk() {
     /** The files live in WebAssembly memory, which is never collected. */
     erase: () => Array.from(files.keys()).forEach(deleteFile),
   };
+}
+
+function dropOpenTransaction(file: Database): void {
+  try {
+    file.run('ROLLBACK');
+  } catch {
+    // There was none.
+  }
 }
 
 function rowsOf<Row>(file: Database, source: string, params: SqlValue[]): Row[] {
