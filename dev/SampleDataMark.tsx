@@ -1,14 +1,15 @@
+import { View } from 'react-native';
+
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { View } from 'react-native';
 
 /** Hangs from the top edge of every screen, so that nobody takes a made-up fire for a real one. */
 export function SampleDataMark() {
   const styles = useStyles();
   return (
     <View style={styles.tab}>
-      <Text variant="tiny" color="onModis" style={styles.text}>
+      <Text variant="tiny" color="onModis" allowFontScaling={false} style={styles.text}>
         Sample data
       </Text>
     </View>

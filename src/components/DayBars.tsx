@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { SPACE } from '@/constants/theme';
+import { SPACE, TEXT_SCALE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { type DayVerdict, isFailed, knownCount } from '@/models/coverage/verdict';
 import type { DayRange } from '@/models/days';
 
-import { Text, TIGHT_SCALING } from './ui/Text';
+import { Text } from './ui/Text';
 import { describeDoubt } from './wording';
 
 const STUB = 3;
@@ -37,7 +37,7 @@ export function DayBars({ days, height, chosen, labelled }: Props) {
         color={color}
         centered
         numberOfLines={1}
-        maxFontSizeMultiplier={TIGHT_SCALING}
+        maxFontSizeMultiplier={TEXT_SCALE.tight}
       >
         {text}
       </Text>

@@ -12,8 +12,11 @@ import type { Place } from '@/models/search/place';
 
 // Phrases that several screens share.
 
+/** A longer list buries the reason, and the Data status sheet has them all. */
+const MAX_NAMED_FEEDS = 2;
+
 /** Why a count cannot be taken at its word, or null when it can. */
-export function describeDoubt(verdict: Verdict, { t, time }: Format): string | null {
+export function describeDoubt(verdict: Verdict, { t, atTime }: Format): string | null {
   switch (verdict.kind) {
     case 'found':
     case 'none':
@@ -23,13 +26,14 @@ export function describeDoubt(verdict: Verdict, { t, time }: Format): string | n
     case 'loading':
       return t('verdict.loading');
     case 'noneAsOf':
-      return t('verdict.noneAsOf', { time: time(verdict.checkedAt) });
+      return t('verdict.noneAsOf', { time: atTime(verdict.checkedAt) });
     case 'unchecked':
       return t('verdict.uncheckedBecause', { reason: t(`gap.${verdict.reason}`) });
     case 'partial': {
       const feeds = verdict.missingFeeds.map((feed) => FEED_NAMES[feed]).join(', ');
       const reason = t(`gap.${verdict.reason}`);
-      return t(feeds ? 'verdict.partialMissing' : 'verdict.partialBecause', { feeds, reason });
+      const namesFeeds = feeds && verdict.missingFeeds.length <= MAX_NAMED_FEEDS;
+      return t(namesFeeds ? 'verdict.partialMissing' : 'verdict.partialBecause', { feeds, reason });
     }
   }
 }

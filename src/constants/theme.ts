@@ -33,7 +33,7 @@ const light = {
   dangerTint: '#FCE8E8',
   caution: '#854A00',
   cautionTint: '#FFF1DC',
-  glass: '#FFFFFFE6',
+  glass: '#FFFFFFF0',
   rim: '#11181C08',
   scrim: '#11181C80',
   shadow: '#11181C29',
@@ -62,7 +62,7 @@ const dark: Palette = {
   dangerTint: '#402022',
   caution: '#FFC070',
   cautionTint: '#3A2C17',
-  glass: '#151718E6',
+  glass: '#151718F0',
   rim: '#FFFFFF1F',
   scrim: '#000000A6',
   shadow: '#00000066',
@@ -86,6 +86,17 @@ export const TYPE = {
   label: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
   tiny: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 15 },
+} as const;
+
+/** How far text follows the system's text size. */
+export const TEXT_SCALE = {
+  /** In a picture that others will see. */
+  none: 1,
+  /** Inside a fixed shape, such as a badge or a tab. */
+  tight: 1.15,
+  /** On whatever cannot scroll away: bars over the map, and a sheet's header and footer. */
+  pinned: 1.3,
+  full: 2,
 } as const;
 
 export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;

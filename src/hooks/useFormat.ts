@@ -39,9 +39,10 @@ export function createFormat(t: TFunction, locale: string, unit: DistanceUnit, n
     formatters.date(style).format(time);
   const number = (value: number, places = 0) => formatters.number(places).format(value);
   const rough = (value: number) => number(value, value < 10 ? 1 : 0);
-  const distance = (km: number) => `${rough(inUnit(km, unit))} ${unit}`;
+  const distance = (km: number) => t('units.distance', { value: rough(inUnit(km, unit)), unit });
   const day = (utcDay: Day) => date('day', startOf(utcDay));
-  const isToday = (time: number) => new Date(time).toDateString() === new Date(now).toDateString();
+  const styleOf = (time: number) =>
+    new Date(time).toDateString() === new Date(now).toDateString() ? 'clock' : 'dated';
 
   return {
     t,
@@ -50,14 +51,22 @@ export function createFormat(t: TFunction, locale: string, unit: DistanceUnit, n
     distance,
     day,
     offset: ({ km, bearingDeg }: Offset) =>
-      `${distance(km)} ${t(`compass.${compassPoint(bearingDeg)}`)}`,
+      t('units.offset', {
+        distance: distance(km),
+        point: t(`compass.${compassPoint(bearingDeg)}`),
+      }),
     sides: (...km: number[]) =>
       `${km.map((side) => number(inUnit(side, unit), 1)).join(' × ')} ${unit}`,
     power: (megawatts: number) => `${rough(megawatts)} MW`,
     size: (bytes: number) =>
       t('units.megabytes', { value: number(Math.max(0.1, bytes / MEGABYTE), 1) }),
     /** Local time, with its date unless that is today. */
-    time: (time: number) => date(isToday(time) ? 'clock' : 'dated', time),
+    time: (time: number) => date(styleOf(time), time),
+    /** The same within a sentence, where French needs "à" or "le" before it. */
+    atTime(time: number): string {
+      const style = styleOf(time);
+      return t(`atTime.${style}`, { time: date(style, time) });
+    },
     zonedTime: (time: number) => date('zoned', time),
     days: ({ first, last }: DayRange) =>
       first === last ? day(first) : `${day(first)} – ${day(last)}`,

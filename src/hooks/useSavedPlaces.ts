@@ -12,7 +12,7 @@ import { useRingSources } from './useRingSources';
 import { useFires, usePlaces, useSettings } from './useStores';
 
 /** A row names a detection outside its ring only if it is this close. */
-const WORTH_NAMING_KM = 200;
+export const WORTH_NAMING_KM = 200;
 
 export function useSavedPlaceAt(position: Position): SavedPlace | undefined {
   return usePlaces(({ saved }) => saved.find((place) => isSameSpot(place, position)));

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Glass } from '@/components/ui/Glass';
 import { Icon } from '@/components/ui/Icon';
-import { Text, TIGHT_SCALING } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZE } from '@/constants/theme';
+import { SIZE, TEXT_SCALE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import type { TabRoutes } from '@/models/routes';
@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={icon} color={color} size={26} />
-              <Text variant="tiny" color={color} maxFontSizeMultiplier={TIGHT_SCALING}>
+              <Text variant="tiny" color={color} maxFontSizeMultiplier={TEXT_SCALE.tight}>
                 {t(label)}
               </Text>
             </Touchable>

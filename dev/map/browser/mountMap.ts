@@ -57,7 +57,11 @@ export function mountMap(
   function showBaseMap() {
     container.style.background = INKS[styleOf(props)].ground;
     container.style.setProperty('--sea', MAP_COLORS[props.colorScheme].water);
-    tiles.setUrl(origin + picturePath(styleOf(props))).addTo(map);
+    // Re-added because Leaflet's redraw requests tiles at the unrounded zoom.
+    tiles
+      .remove()
+      .setUrl(origin + picturePath(styleOf(props)))
+      .addTo(map);
   }
 
   function showScene(scene: Scene) {

@@ -15,7 +15,8 @@ import {
 } from '../../../test/support/nativeMap';
 
 // Loaded once the native side is in place.
-const { lacksMapKey, NativeMap } = jest.requireActual('./NativeMap');
+const { lacksMapKey } = jest.requireActual('./mapKeys');
+const { NativeMap } = jest.requireActual('./NativeMap');
 
 const SIZE = { width: 390, height: 844 };
 const SAFE_AREA = { top: 59, right: 0, bottom: 34, left: 12 };

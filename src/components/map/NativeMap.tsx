@@ -18,8 +18,6 @@ import { NativeMarker, zIndexOf } from './NativeMarker';
 import { useNativeCamera } from './useNativeCamera';
 import { useSteadyHandler } from './useSteadyHandler';
 
-export { lacksMapKey } from './mapKeys';
-
 const FLAT_AND_BARE: MapViewProps = {
   rotateEnabled: false,
   pitchEnabled: false,

@@ -31,7 +31,7 @@ export function SavedPlaceRow({ status, ...row }: Props) {
     summary.count > 0 && verdict.kind === 'partial' && describeDoubt(verdict, format),
     summary.count > 0 &&
       coverage.stale &&
-      t('places.asOf', { time: format.time(coverage.checkedAt!) }),
+      t('places.asOf', { time: format.atTime(coverage.checkedAt!) }),
     perimeter && describePerimeter(perimeter, format),
     earlier > 0 && t('ring.earlier', { count: earlier }),
     summary.count === 0 && hidden > 0 && t('ring.hidden', { count: hidden }),

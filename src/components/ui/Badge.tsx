@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, FONTS, RADIUS } from '@/constants/theme';
+import { type ColorName, FONTS, RADIUS, TEXT_SCALE } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
-import { Text, TIGHT_SCALING } from './Text';
+import { Text } from './Text';
 
 interface Props {
   fill?: ColorName;
@@ -21,7 +21,7 @@ export function Badge({ fill = 'card', ink = 'muted', size = 46, children }: Pro
       {typeof children === 'string' ? (
         <Text
           color={ink}
-          maxFontSizeMultiplier={TIGHT_SCALING}
+          maxFontSizeMultiplier={TEXT_SCALE.tight}
           style={[
             styles.text,
             { fontSize: Math.round(size * (children.length > 4 ? 0.23 : 0.34)) },

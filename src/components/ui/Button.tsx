@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { type ColorName, RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -50,6 +50,7 @@ export function Button({
         variant={shape === 'block' && fill ? 'heading' : 'label'}
         color={ink}
         centered
+        {...(shape === 'tile' && { maxFontSizeMultiplier: TEXT_SCALE.pinned })}
         style={styles.label}
       >
         {label}
@@ -75,7 +76,12 @@ export function IconButton({ icon, label, color = 'muted', style, ...props }: Ic
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },
-  block: { minHeight: SIZE.row, paddingHorizontal: SPACE.lg, borderRadius: RADIUS.control },
+  block: {
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
   pill: { paddingHorizontal: 14, borderRadius: RADIUS.pill },
   tile: {
     flex: 1,

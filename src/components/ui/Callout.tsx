@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '@/constants/theme';
+import { type ColorName, SPACE } from '@/constants/theme';
 
 import { Announced } from './Announced';
 import { Icon, type IconName } from './Icon';
@@ -40,17 +41,27 @@ export function Callout({
   lines = [],
   action,
 }: CalloutProps) {
+  // A titled message is several lines long, and needs the whole width.
   return (
-    <Row gap="md">
+    <Row gap="md" style={!!title && styles.titled}>
       {icon === 'spinner' ? <Spinner /> : <Icon name={icon} color={color} size={24} />}
       <Column grow>
-        <Announced message={title ?? [...cautions, ...lines].filter(Boolean).join(' ')}>
+        <Announced
+          message={title ?? [...cautions, ...lines].filter(Boolean).join(' ')}
+          style={styles.words}
+        >
           {title && <Text variant="heading">{title}</Text>}
           <Captions lines={cautions} color="caution" />
           <Captions lines={lines} color={title ? 'muted' : 'text'} />
         </Announced>
+        {title && <Row>{action}</Row>}
       </Column>
-      {action}
+      {!title && action}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titled: { alignItems: 'flex-start' },
+  words: { gap: SPACE.xxs },
+});

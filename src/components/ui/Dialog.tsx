@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
+import { onKey } from './onKey';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+/** Escape closes the dialog, and must not also reach the sheet that opened it. */
+const STOP_ESCAPE_PROPAGATION = onKey((key) => key === 'Escape');
 
 interface Props {
   title: string;
@@ -32,6 +37,7 @@ export function Dialog({
 }: Props) {
   const { t } = useFormat();
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -42,8 +48,12 @@ export function Dialog({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim} {...STOP_ESCAPE_PROPAGATION}>
+        <ScrollView
+          style={{ marginTop: top, marginBottom: bottom }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.stage}
+        >
           <Column gap="lg" style={styles.dialog}>
             <Column gap="sm">
               <Text role="heading" variant="title">

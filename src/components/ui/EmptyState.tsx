@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { Announced } from './Announced';
 import { Badge } from './Badge';
@@ -19,9 +20,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, children }: Props) {
+  const isCompact = useIsCompactLayout();
   return (
-    <Column gap="md" style={styles.state}>
-      <Badge fill="accentTint" size={56}>
+    <Column gap="md" style={[styles.state, isCompact && styles.compact]}>
+      <Badge fill="accentTint" size={isCompact ? 40 : 56}>
         {icon === 'spinner' ? <Spinner /> : <Icon name={icon} color="accent" size={28} />}
       </Badge>
       <Announced message={title} style={styles.words}>
@@ -45,6 +47,7 @@ export function EmptyState({ icon, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
+  compact: { paddingVertical: SPACE.xs, paddingHorizontal: SPACE.sm },
   words: { gap: SPACE.xs, maxWidth: 340 },
-  actions: { justifyContent: 'center' },
+  actions: { justifyContent: 'center', marginTop: SPACE.xs },
 });

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { FONTS, SIZE } from '@/constants/theme';
+import { FONTS, SIZE, TEXT_SCALE } from '@/constants/theme';
 import { themedStyles, useColors, useScheme } from '@/hooks/useTheme';
 
 export interface InputProps extends TextInputProps {
@@ -18,7 +18,7 @@ export function Input({ label, style, ...props }: InputProps) {
       autoComplete="off"
       keyboardAppearance={useScheme()}
       placeholderTextColor={useColors().muted}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={TEXT_SCALE.pinned}
       disableFullscreenUI
       {...props}
       style={[useStyles().input, style]}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

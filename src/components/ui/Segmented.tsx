@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TEXT_SCALE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { Text, TIGHT_SCALING } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -37,7 +37,7 @@ export function Segmented<Value extends string | number>({
               variant="label"
               color={value === chosen ? 'text' : 'muted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={TIGHT_SCALING}
+              maxFontSizeMultiplier={TEXT_SCALE.tight}
             >
               {nameOf(value)}
             </Text>

@@ -35,44 +35,54 @@ export function Sheet({ room: { maxHeight, ...frame }, onSwipeDown, onHeight, ch
   useEffect(() => sheetRef.current?.show(), []);
 
   return (
-    <Animated.View
-      testID="sheet-frame"
-      pointerEvents="box-none"
-      exiting={animated ? LEAVING : undefined}
-      style={[styles.frame, frame]}
-    >
-      <ActionSheet
-        ref={sheetRef}
-        isModal={false}
-        backgroundInteractionEnabled
-        gestureEnabled
-        disableElevation
-        drawUnderStatusBar={false}
-        useBottomSafeAreaPadding={false}
-        keyboardHandlerEnabled={false}
-        animated={animated}
-        openAnimationConfig={SPRING}
-        containerStyle={styles.sheet}
-        CustomHeaderComponent={<View style={styles.grip} />}
-        // The owner closes the sheet by unmounting it, and handles the back button itself.
-        onRequestClose={(cause) => {
-          if (cause === SWIPE) onSwipeDown();
-          return false;
-        }}
+    <>
+      <View
+        style={[
+          styles.tabBarBackdrop,
+          { left: frame.left, width: frame.width, height: frame.bottom },
+        ]}
+      />
+      <Animated.View
+        testID="sheet-frame"
+        pointerEvents="box-none"
+        exiting={animated ? LEAVING : undefined}
+        style={[styles.frame, frame]}
       >
-        <View
-          style={[styles.content, { maxHeight }]}
-          onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+        <ActionSheet
+          ref={sheetRef}
+          isModal={false}
+          backgroundInteractionEnabled
+          gestureEnabled
+          disableElevation
+          drawUnderStatusBar={false}
+          useBottomSafeAreaPadding={false}
+          keyboardHandlerEnabled={false}
+          animated={animated}
+          openAnimationConfig={SPRING}
+          containerStyle={styles.sheet}
+          CustomHeaderComponent={<View style={styles.grip} />}
+          // The owner closes the sheet by unmounting it, and handles the back button itself.
+          onRequestClose={(cause) => {
+            if (cause === SWIPE) onSwipeDown();
+            return false;
+          }}
         >
-          {children}
-        </View>
-      </ActionSheet>
-    </Animated.View>
+          <View
+            style={[styles.content, { maxHeight }]}
+            onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+          >
+            {children}
+          </View>
+        </ActionSheet>
+      </Animated.View>
+    </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   frame: { position: 'absolute', top: 0, overflow: 'hidden' },
+  // Extends the sheet background under the translucent tab bar, so markers do not show through.
+  tabBarBackdrop: { position: 'absolute', bottom: 0, backgroundColor: colors.background },
   sheet: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -37,25 +37,28 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
   const [low, high] = values.length === 1 ? [min, values[0]] : values;
   const offsetOf = (value: number) => ((value - min) / (max - min || 1)) * travel;
 
-  function move(thumb: number, wanted: number): void {
-    const value = Math.max(values[thumb - 1] ?? min, Math.min(values[thumb + 1] ?? max, wanted));
+  function setThumbValue(thumb: number, requestedValue: number): void {
+    const value = Math.max(
+      values[thumb - 1] ?? min,
+      Math.min(values[thumb + 1] ?? max, requestedValue),
+    );
     if (value !== values[thumb])
       onChange(values.map((old, at) => (at === thumb ? value : old)) as Values);
   }
 
-  function follow({ nativeEvent }: GestureResponderEvent): void {
-    const share = (nativeEvent.pageX - dragRef.current.originX) / travel;
-    const value = min + Math.round((share * (max - min)) / step) * step;
+  function updateDrag({ nativeEvent }: GestureResponderEvent): void {
+    const fraction = (nativeEvent.pageX - dragRef.current.originX) / travel;
+    const value = min + Math.round((fraction * (max - min)) / step) * step;
     // Two thumbs on one value are told apart by the direction of the drag.
     if (dragRef.current.thumb === undefined && value === low && value === high) return;
     dragRef.current.thumb ??= values.length === 2 && value > (low + high) / 2 ? 1 : 0;
-    move(dragRef.current.thumb, value);
+    setThumbValue(dragRef.current.thumb, value);
   }
 
-  function grab(event: GestureResponderEvent): boolean {
+  function startDrag(event: GestureResponderEvent): boolean {
     const { pageX, locationX } = event.nativeEvent;
     dragRef.current = { originX: pageX - locationX + THUMB / 2 };
-    follow(event);
+    updateDrag(event);
     // Keeps Android's scroll view from taking over the drag.
     return true;
   }
@@ -66,8 +69,9 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
       onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={grab}
-      onResponderMove={follow}
+      onResponderGrant={startDrag}
+      onResponderMove={updateDrag}
+      onResponderRelease={updateDrag}
     >
       <View style={styles.track} />
       <View
@@ -78,7 +82,11 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
         ]}
       />
       {values.map((value, thumb) => {
-        const act = (action: string) => move(thumb, value + (STEPS_BY_ACTION[action] ?? 0) * step);
+        function applyAction(action: string): boolean {
+          const steps = STEPS_BY_ACTION[action];
+          if (steps) setThumbValue(thumb, value + steps * step);
+          return !!steps;
+        }
         return (
           <View
             key={thumb}
@@ -90,8 +98,8 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
             aria-valuemax={max}
             aria-valuenow={value}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-            onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-            {...onKey(act)}
+            onAccessibilityAction={({ nativeEvent }) => applyAction(nativeEvent.actionName)}
+            {...onKey(applyAction)}
             style={[styles.thumb, { left: offsetOf(value) }]}
           />
         );

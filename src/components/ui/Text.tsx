@@ -1,6 +1,7 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type ColorName, TYPE } from '@/constants/theme';
+import { type ColorName, TEXT_SCALE, TYPE } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 interface Props extends TextProps {
@@ -10,8 +11,8 @@ interface Props extends TextProps {
   trailing?: boolean;
 }
 
-/** How far text inside a fixed shape, such as a badge or a bar, follows the system's text size. */
-export const TIGHT_SCALING = 1.15;
+/** The most that the system's text size may enlarge the text inside. */
+export const TextScaleLimit = createContext<number>(TEXT_SCALE.full);
 
 export function Text({
   variant = 'body',
@@ -25,5 +26,11 @@ export function Text({
     color: useColors()[color],
     textAlign: centered ? 'center' : trailing ? 'right' : undefined,
   } as const;
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={[TYPE[variant], look, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={use(TextScaleLimit)}
+      {...props}
+      style={[TYPE[variant], look, style]}
+    />
+  );
 }

@@ -1,4 +1,15 @@
-/** View props that report hardware key presses. React Native's types do not list this event yet. */
+import type { NativeSyntheticEvent } from 'react-native';
+
+/**
+ * Props that hand a view its hardware key presses, which React Native's types do not list yet.
+ * A key for which `handle` returns true goes no further.
+ */
 export function onKey(handle: (key: string) => unknown): object {
-  return { onKeyDown: (event: { nativeEvent: { key: string } }) => handle(event.nativeEvent.key) };
+  return {
+    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
+      if (handle(event.nativeEvent.key) !== true) return;
+      event.preventDefault();
+      event.stopPropagation();
+    },
+  };
 }

@@ -5,13 +5,18 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { usePanels, useStores } from '@/hooks/useStores';
 import type { Insets } from '@/models/map/camera';
+import { type Panel, topOf } from '@/models/panels';
 
 const DOCKED_SHEET_WIDTH = 400;
 const TOOLBAR_MIN_WIDTH = 340;
-/** What a sheet always leaves of the map on an upright phone. */
+/** Below this height, bars across the middle would leave no map between them. */
+const MIN_STACKED_BARS_HEIGHT = 500;
+/** Fraction of the map that stays visible in portrait, except under FULL_HEIGHT_SHEETS. */
 const MAP_SHARE = 0.2;
 /** A sheet that holds a list keeps one height, however long the list is. */
 const LIST_SHARE = 0.58;
+
+const FULL_HEIGHT_SHEETS = new Set<Panel['kind']>(['filters', 'status']);
 
 /** Where the floating bars stand. With `toolsCovered`, a sheet has taken the toolbar's place. */
 export interface BarFrame extends Insets {
@@ -27,7 +32,8 @@ const whenShown = (keep: (layout: LayoutRectangle) => void) => (event: LayoutCha
 export function useMapLayout() {
   const { camera } = useStores();
   const safe = useScreenInsets();
-  const sheetOpen = usePanels(({ stack }) => stack.length > 0);
+  const sheetKind = usePanels(({ stack }) => topOf(stack)?.kind);
+  const sheetOpen = sheetKind !== undefined;
   const [{ width, height }, setScreen] = useState({ width: 0, height: 0 });
   const [topBar, setTopBar] = useState<number | null>(null);
   const [bottomBar, setBottomBar] = useState(0);
@@ -39,16 +45,29 @@ export function useMapLayout() {
     ? Math.min(DOCKED_SHEET_WIDTH, width * 0.55)
     : Math.min(width, SIZE.page);
   const sheetLeft = docked ? safe.left + SPACE.md : (width - sheetWidth) / 2;
-  const left = sheetOpen && docked ? sheetLeft + sheetWidth : safe.left;
-  const top = safe.top + (topBar ?? 0);
+  // In landscape the bars dock at the side too, unless a sheet is open there.
+  const isLandscapePhone = docked && height < MIN_STACKED_BARS_HEIGHT;
+  const areBarsDocked = isLandscapePhone && !sheetOpen;
+  const dockedBarsRight = safe.left + TOOLBAR_MIN_WIDTH;
+  const left = areBarsDocked
+    ? dockedBarsRight
+    : sheetOpen && docked
+      ? sheetLeft + sheetWidth
+      : safe.left;
+  const { right } = safe;
+  const top = safe.top + (areBarsDocked ? SPACE.sm : (topBar ?? 0));
   const floor = safe.bottom + (sheetOpen && !docked ? sheet : 0);
-  const toolsCovered = sheetOpen && (!docked || width - left - safe.right < TOOLBAR_MIN_WIDTH);
-  const bottom = floor + (toolsCovered ? 0 : bottomBar);
+  const toolsCovered =
+    sheetOpen && (!docked || isLandscapePhone || width - left - right < TOOLBAR_MIN_WIDTH);
+  const bottom = floor + (toolsCovered || areBarsDocked ? 0 : bottomBar);
   const area = height - safe.bottom;
-  const maxHeight = area - (docked ? safe.top + SPACE.md : top + area * MAP_SHARE);
+  const mapHeight = sheetOpen && FULL_HEIGHT_SHEETS.has(sheetKind) ? 0 : area * MAP_SHARE;
+  const maxHeight = area - (docked ? safe.top + SPACE.md : top + mapHeight);
+  const barSpan = areBarsDocked
+    ? { left: safe.left, right: width - dockedBarsRight }
+    : { left, right };
 
   const isMeasured = width > 0 && topBar !== null && bottomBar > 0;
-  const { right } = safe;
   useLayoutEffect(() => {
     if (isMeasured) camera.laidOut({ width, height }, { top, right, bottom, left });
   }, [camera, isMeasured, width, height, top, right, bottom, left]);
@@ -65,8 +84,13 @@ export function useMapLayout() {
 
   return {
     measure,
-    bars: { top: safe.top, right, bottom: floor, left, toolsCovered } satisfies BarFrame,
-    listInsets: { ...safe, top, bottom: safe.bottom + bottomBar },
+    bars: { top: safe.top, bottom: floor, ...barSpan, toolsCovered } satisfies BarFrame,
+    listInsets: {
+      top,
+      right,
+      bottom: safe.bottom + (isLandscapePhone ? 0 : bottomBar + SPACE.sm),
+      left,
+    },
     room: {
       left: sheetLeft,
       bottom: safe.bottom,

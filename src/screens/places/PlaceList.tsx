@@ -17,7 +17,7 @@ import type { SavedPlace } from '@/models/places/savedPlace';
 import { SwipeablePlace } from './SwipeablePlace';
 
 export function PlaceList() {
-  const { t, time } = useFormat();
+  const { t, atTime } = useFormat();
   const { refresh } = useStores();
   const refreshing = useRefresh((state) => state.refreshing);
   const statuses = usePlaceStatuses();
@@ -45,7 +45,7 @@ export function PlaceList() {
               label={
                 oldestCheck === Infinity
                   ? t('places.checkNow')
-                  : t('ring.checkedAt', { time: time(oldestCheck) })
+                  : t('ring.checkedAt', { time: atTime(oldestCheck) })
               }
               accessibilityHint={t('tools.refresh')}
               onPress={refresh.refresh}

@@ -41,13 +41,12 @@ export function SearchMessage({ isListEmpty, onEnterCoordinates }: Props) {
           title={t(`search.${status}`)}
           lines={[t('search.stillWorks')]}
         />
-        <Row wrap gap="sm">
+        <Row wrap gap="lg">
           {status === 'failed' && (
             <Button shape="pill" label={t('common.retry')} onPress={search.submit} />
           )}
           <Button
-            shape="pill"
-            tone="tinted"
+            tone="link"
             icon="crosshairs"
             label={t('search.enterCoordinates')}
             onPress={onEnterCoordinates}
@@ -62,7 +61,8 @@ export function SearchMessage({ isListEmpty, onEnterCoordinates }: Props) {
     );
   }
   return (
-    isListEmpty && (
+    isListEmpty &&
+    status !== 'searching' && (
       <EmptyState
         icon="map-marker-outline"
         title={t('search.intro')}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { SIZE, SPACE } from '@/constants/theme';
+import { TextScaleLimit } from '@/components/ui/Text';
+import { SIZE, SPACE, TEXT_SCALE } from '@/constants/theme';
 
 /** Lets touches between the controls through to the map. */
 export const { seeThrough } = StyleSheet.create({ seeThrough: { pointerEvents: 'box-none' } });
@@ -10,7 +11,9 @@ export const { seeThrough } = StyleSheet.create({ seeThrough: { pointerEvents: '
 export function BarColumn({ at, children }: { at: ViewStyle; children: ReactNode }) {
   return (
     <View style={[styles.strip, seeThrough, at]}>
-      <View style={[styles.column, seeThrough]}>{children}</View>
+      <View style={[styles.column, seeThrough]}>
+        <TextScaleLimit value={TEXT_SCALE.pinned}>{children}</TextScaleLimit>
+      </View>
     </View>
   );
 }

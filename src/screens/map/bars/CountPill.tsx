@@ -19,11 +19,13 @@ export function describeCount(verdict: Verdict, { t, number }: Format) {
 export function CountPill() {
   const format = useFormat();
   const period = usePeriod();
-  const { lead, unit, doubt } = describeCount(useViewAnswer().verdict, format);
+  const { verdict } = useViewAnswer();
+  const { lead, unit, doubt } = describeCount(verdict, format);
   return (
     <Pill
       testID="map-count"
       lead={lead}
+      busy={verdict.kind === 'loading'}
       detail={unit && dotted(unit, doubt || describePeriod(period, format))}
     />
   );

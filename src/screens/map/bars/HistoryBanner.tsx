@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useFires, useSettings, useStores } from '@/hooks/useStores';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -16,6 +17,7 @@ export function HistoryBanner() {
   const { history, panels } = useStores();
   const viewMode = useSettings((settings) => settings.viewMode);
   const progress = useFires((fires) => fires.progress);
+  const variant = useIsCompactLayout() ? 'label' : 'heading';
   if (viewMode.mode === 'live') return null;
 
   const title = t('history.viewing', { month: month(viewMode.month, 'long') });
@@ -29,12 +31,12 @@ export function HistoryBanner() {
     <Row gap="sm" testID="history-banner" style={styles.banner}>
       <Icon name="history" color="onAccent" />
       <Announced message={title} style={styles.title}>
-        <Text variant="heading" color="onAccent">
+        <Text variant={variant} color="onAccent">
           {title}
         </Text>
       </Announced>
       <Touchable onPress={close}>
-        <Text variant="heading" color="onAccent">
+        <Text variant={variant} color="onAccent">
           {t('common.close')}
         </Text>
       </Touchable>

@@ -1,14 +1,28 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Glass } from '@/components/ui/Glass';
+import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 
-export function Pill({ lead, detail, testID }: { lead: string; detail: string; testID?: string }) {
+interface Props {
+  lead: string;
+  detail: string;
+  /** Adds a decorative spinner, hidden from screen readers. */
+  busy?: boolean;
+  testID?: string;
+}
+
+export function Pill({ lead, detail, busy, testID }: Props) {
   return (
     <Glass radius={RADIUS.sheet} style={styles.pill}>
-      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
-        <Text variant="label" testID={testID} maxFontSizeMultiplier={1.4}>
+      {busy && (
+        <View aria-hidden style={styles.spinner}>
+          <Spinner />
+        </View>
+      )}
+      <Text variant="caption" color="muted" style={styles.words}>
+        <Text variant="label" testID={testID}>
           {lead}
         </Text>
         {detail && ` ${detail}`}
@@ -18,5 +32,14 @@ export function Pill({ lead, detail, testID }: { lead: string; detail: string; t
 }
 
 const styles = StyleSheet.create({
-  pill: { flexShrink: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  spinner: { marginVertical: -SPACE.xs, marginLeft: -SPACE.xs },
+  words: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
+import { useSavedPlaceAt } from '@/hooks/useSavedPlaces';
 import { useStores } from '@/hooks/useStores';
 import type { PanelOf } from '@/models/panels';
 
@@ -33,6 +34,7 @@ export function PlaceField({ panel }: { panel: PanelOf<'place'> }) {
   const { t } = useFormat();
   const { panels } = useStores();
   const { startSearch, resumeSearch } = useAppNavigation();
+  const saved = useSavedPlaceAt(panel.place);
   return (
     <Glass style={styles.field}>
       <IconButton icon="arrow-left" color="text" label={t('common.back')} onPress={useStepBack()} />
@@ -42,7 +44,7 @@ export function PlaceField({ panel }: { panel: PanelOf<'place'> }) {
         style={styles.target}
       >
         <Text numberOfLines={1} style={styles.text}>
-          {panel.place.name}
+          {(saved ?? panel.place).name}
         </Text>
       </Touchable>
       <IconButton

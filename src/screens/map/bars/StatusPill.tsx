@@ -1,22 +1,36 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Announced } from '@/components/ui/Announced';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCoverage, usePeriod, useViewCells } from '@/hooks/useFireData';
+import { STALE_AFTER } from '@/constants/limits';
+import { usePeriod, useViewCells } from '@/hooks/useFireData';
 import { type Format, useFormat } from '@/hooks/useFormat';
-import { useDevice, useSettings, useStores } from '@/hooks/useStores';
+import { useDevice, useFires, useSettings, useStores } from '@/hooks/useStores';
 import type { Coverage } from '@/models/coverage/coverage';
+import { enabledFeeds, feedsOf } from '@/models/fires/period';
 
 import { seeThrough } from './BarColumn';
 import { Pill } from './Pill';
 
-function describeUpdate({ checkedAt, loading, touched }: Coverage, { t, time }: Format): string {
-  if (checkedAt !== null) return t('status.updated', { time: time(checkedAt) });
+function describeUpdate({ checkedAt, loading, touched }: Coverage, { t, atTime }: Format): string {
+  if (checkedAt !== null) return t('status.updated', { time: atTime(checkedAt) });
   if (loading) return t('status.loading');
   return t(touched ? 'status.archive' : 'status.idle');
+}
+
+/** With both sources hidden, their data still has an age. */
+function useViewCoverage(): Coverage {
+  const cover = useFires((fires) => fires.cover);
+  const filters = useSettings((settings) => settings.filters);
+  const [cells, period] = [useViewCells(), usePeriod()];
+  return useMemo(() => {
+    const shown = enabledFeeds(period, filters);
+    const feeds = shown.length > 0 ? shown : feedsOf(period);
+    return cover({ cells, period, feeds, maxAge: STALE_AFTER });
+  }, [cover, cells, period, filters]);
 }
 
 export const StatusPill = memo(function StatusPill() {
@@ -25,7 +39,8 @@ export const StatusPill = memo(function StatusPill() {
   const { panels } = useStores();
   const country = useSettings((settings) => settings.country.names[settings.spokenLanguage]);
   const online = useDevice((device) => device.online);
-  const coverage = useCoverage(useViewCells(), usePeriod());
+  const coverage = useViewCoverage();
+  const update = describeUpdate(coverage, format);
 
   return (
     <Row wrap style={[styles.row, seeThrough]}>
@@ -35,7 +50,9 @@ export const StatusPill = memo(function StatusPill() {
         onPress={() => panels.record({ type: 'followed', panel: { kind: 'status' } })}
         style={styles.target}
       >
-        <Pill lead={country} detail={describeUpdate(coverage, format)} />
+        <Announced message={update}>
+          <Pill lead={country} detail={update} />
+        </Announced>
       </Touchable>
       {coverage.stale && (
         <Announced role="status" message={t('status.stale')}>

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text, TIGHT_SCALING } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TEXT_SCALE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 interface Props extends TouchableProps {
@@ -33,7 +33,7 @@ export function Tool({ name, icon, caption, active, busy, mark, ...props }: Prop
         {busy ? <Spinner /> : <Icon name={icon} color={color} />}
         {mark && <View testID="tool-mark" style={styles.mark} />}
       </View>
-      <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
+      <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE.tight}>
         {caption ?? name}
       </Text>
     </Touchable>
@@ -44,7 +44,8 @@ const useStyles = themedStyles((colors) => ({
   tool: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 48,
+    // As wide as most names, so that the countdown does not shift its neighbours.
+    minWidth: 50,
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: SPACE.sm,

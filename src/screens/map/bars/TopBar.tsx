@@ -2,6 +2,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Column } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { usePanels } from '@/hooks/useStores';
 import { needsMap, topOf } from '@/models/panels';
 
@@ -17,11 +18,16 @@ export function TopBar({ frame, onLayout }: { frame: BarFrame } & Pick<ViewProps
   const top = topOf(stack);
   // A sheet about one thing gets the rest of the screen to show that thing in.
   const isBrowsing = !needsMap(stack) || !frame.toolsCovered;
+  const canShowSearch = !useIsCompactLayout() || !frame.toolsCovered;
 
   return (
     <BarColumn at={{ top: frame.top, left: frame.left, right: frame.right }}>
       <Column gap="xs" style={[styles.bar, seeThrough]} onLayout={onLayout}>
-        {top?.kind === 'place' ? <PlaceField panel={top} /> : isBrowsing && <SearchOpener />}
+        {top?.kind === 'place' ? (
+          <PlaceField panel={top} />
+        ) : (
+          isBrowsing && canShowSearch && <SearchOpener />
+        )}
         {isBrowsing && <StatusPill />}
         <HistoryBanner />
       </Column>

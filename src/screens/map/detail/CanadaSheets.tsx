@@ -60,8 +60,7 @@ export function PerimeterSheet({ perimeter }: { perimeter: Perimeter }) {
         { label: t('detail.firstDate'), value: formatUtc(Date.parse(perimeter.firstDate)) },
         { label: t('detail.lastDate'), value: formatUtc(seenAt) },
       ]}
-    >
-      <Callout icon="information-outline" lines={[t('detail.perimeterNote')]} />
-    </DetailSheet>
+      caveat={<Callout icon="information-outline" lines={[t('detail.perimeterNote')]} />}
+    />
   );
 }

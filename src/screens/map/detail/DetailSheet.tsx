@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { describePosition } from '@/components/wording';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLinks } from '@/hooks/useLinks';
 import { useSavedPlaceAt } from '@/hooks/useSavedPlaces';
 import { useLocate } from '@/hooks/useStores';
@@ -30,14 +31,26 @@ interface Props {
   /** What must stay in view, if that is more than the position. */
   extent?: Box;
   maxZoom?: number;
+  /** Read before the subject is shared. */
+  caveat?: ReactNode;
+  /** Ways onward, under the actions. */
   children?: ReactNode;
 }
 
 /** Detection detail, for a satellite detection, a hotspot and a perimeter alike. */
-export function DetailSheet({ subject, positionNote, facts, extent, maxZoom, children }: Props) {
+export function DetailSheet({
+  subject,
+  positionNote,
+  facts,
+  extent,
+  maxZoom,
+  caveat,
+  children,
+}: Props) {
   const format = useFormat();
   const { t } = format;
   const links = useLinks();
+  const isCompact = useIsCompactLayout();
   const { position, title, source, seenAt } = subject;
   const fix = useLocate((locate) => locate.fix);
   const saved = useSavedPlaceAt(position);
@@ -55,7 +68,7 @@ export function DetailSheet({ subject, positionNote, facts, extent, maxZoom, chi
     <SheetFrame
       title={title}
       subtitle={`${label}\n${t('fire.seen', { age: format.age(seenAt) })}`}
-      badge={<SourceBadge source={source} size={64} />}
+      badge={<SourceBadge source={source} size={isCompact ? undefined : 64} />}
     >
       <Card snug>
         <Row>
@@ -76,7 +89,7 @@ export function DetailSheet({ subject, positionNote, facts, extent, maxZoom, chi
         </Row>
       </Card>
       <Facts facts={fromUser ? [...facts, fromUser] : facts} />
-      {children}
+      {caveat}
       <ShareActions subject={subject}>
         <Button
           shape="tile"
@@ -93,6 +106,7 @@ export function DetailSheet({ subject, positionNote, facts, extent, maxZoom, chi
           onPress={() => setSaving(true)}
         />
       </ShareActions>
+      {children}
       {saving && (
         <PlaceDialog
           place={{ ...position, name: label, radiusKm: DEFAULT_RADIUS_KM }}

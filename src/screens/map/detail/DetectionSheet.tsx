@@ -65,14 +65,17 @@ export function DetectionSheet({ sighting, closeUp }: { sighting: Sighting; clos
         { label: t('detail.power'), value: frp === null ? null : `${format.number(frp, 1)} MW` },
         { label: t('detail.pass'), value: t(dayNight === 'D' ? 'detail.day' : 'detail.night') },
       ]}
+      caveat={
+        type &&
+        type !== 'vegetation' && (
+          <Callout
+            icon="information-outline"
+            color="caution"
+            lines={[t(`detail.heatSource.${type}`)]}
+          />
+        )
+      }
     >
-      {type && type !== 'vegetation' && (
-        <Callout
-          icon="information-outline"
-          color="caution"
-          lines={[t(`detail.heatSource.${type}`)]}
-        />
-      )}
       <Group>
         <GroupRow
           leading={<Icon name="fire" color="danger" />}

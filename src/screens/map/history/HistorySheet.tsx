@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DayBars } from '@/components/DayBars';
 import { Button } from '@/components/ui/Button';
@@ -6,9 +7,11 @@ import { Slider } from '@/components/ui/Slider';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { describePeriod } from '@/components/wording';
+import { SPACE } from '@/constants/theme';
 import { useDayVerdicts } from '@/hooks/useDayVerdicts';
 import { usePeriod, useSelection, useViewCells } from '@/hooks/useFireData';
 import { dotted, useFormat } from '@/hooks/useFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useCamera, useDevice, useHistory, useSettings, useStores } from '@/hooks/useStores';
 import { dayOf, startOf } from '@/models/days';
 import { countByDay } from '@/models/fires/counts';
@@ -18,10 +21,12 @@ import { daysOf, type HistoryMode } from '@/models/history/viewMode';
 
 import { describeCount } from '../bars/CountPill';
 import { SheetFrame } from '../sheets/SheetFrame';
+import { useKeepCentreVisible } from '../sheets/useKeepCentreVisible';
 import { useViewAnswer } from '../ViewAnswer';
 import { MonthPicker } from './MonthPicker';
 
 const CHART_HEIGHT = 60;
+const COMPACT_CHART_HEIGHT = 30;
 
 export function HistorySheet() {
   const { t } = useFormat();
@@ -29,6 +34,7 @@ export function HistorySheet() {
   const viewMode = useSettings((settings) => settings.viewMode);
   const playing = useHistory(({ playingDay }) => playingDay !== null);
   const chosen = viewMode.mode === 'history' ? viewMode : null;
+  useKeepCentreVisible();
   return (
     <SheetFrame
       title={t('tools.history')}
@@ -54,6 +60,7 @@ function DayPicker({ view }: { view: HistoryMode }) {
   const { t } = format;
   const { history } = useStores();
   const period = usePeriod();
+  const isCompact = useIsCompactLayout();
   const playingDay = useHistory((state) => state.playingDay);
   const today = useDevice(({ now }) => dayOf(now));
   const month = useMemo(() => daysOfMonth(view.month, startOf(today)), [view.month, today]);
@@ -66,20 +73,18 @@ function DayPicker({ view }: { view: HistoryMode }) {
   return (
     <Column>
       <Column gap="md">
-        <Row gap="sm">
+        <Row wrap style={styles.summary}>
           <Text variant="heading">{describePeriod(period, format)}</Text>
-          <Column grow>
-            <Text variant="caption" color="muted" trailing>
-              <Text variant="label" testID="map-count">
-                {lead}
-              </Text>
-              {unit && ` ${dotted(unit, doubt)}`}
+          <Text variant="caption" color="muted">
+            <Text variant="label" testID="map-count">
+              {lead}
             </Text>
-          </Column>
+            {unit && ` ${dotted(unit, doubt)}`}
+          </Text>
         </Row>
         <DayBars
           days={days}
-          height={CHART_HEIGHT}
+          height={isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT}
           chosen={playingDay === null ? daysOf(view) : { first: playingDay, last: playingDay }}
         />
       </Column>
@@ -97,3 +102,7 @@ function DayPicker({ view }: { view: HistoryMode }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: 'space-between', columnGap: SPACE.sm },
+});

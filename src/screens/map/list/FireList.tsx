@@ -74,7 +74,7 @@ export function FireList({ insets }: { insets: Insets }) {
         styles.cover,
         {
           paddingTop: insets.top,
-          paddingBottom: insets.bottom + SPACE.sm,
+          paddingBottom: insets.bottom,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
@@ -90,6 +90,7 @@ export function FireList({ insets }: { insets: Insets }) {
         ListHeaderComponent={header || null}
         ListEmptyComponent={empty}
         refreshControl={<PullToRefresh />}
+        style={styles.list}
         contentContainerStyle={styles.rows}
       />
     </View>
@@ -99,6 +100,7 @@ export function FireList({ insets }: { insets: Insets }) {
 const useStyles = themedStyles((colors) => ({
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   aside: { display: 'none' },
+  list: { borderBottomWidth: 1, borderColor: colors.hairline },
   rows: { width: '100%', maxWidth: SIZE.panel + 2 * SPACE.lg, alignSelf: 'center' },
   header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 }));

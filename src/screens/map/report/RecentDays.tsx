@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DayBars } from '@/components/DayBars';
 import { Remedy } from '@/components/Remedy';
@@ -44,8 +45,8 @@ export function RecentDays({ cells, cellsToFetch, counts, caption }: Props) {
 
   return (
     <Column gap="xs">
-      <Row gap="md">
-        <Column grow>
+      <Row wrap gap="sm">
+        <Column style={styles.chart}>
           <DayBars days={days} height={CHART_HEIGHT} labelled />
         </Column>
         {obstacle && gapOf(obstacle) === 'needsKey' ? (
@@ -75,3 +76,6 @@ export function RecentDays({ cells, cellsToFetch, counts, caption }: Props) {
     </Column>
   );
 }
+
+// Where the dates would not fit beside the button, the button goes under them.
+const styles = StyleSheet.create({ chart: { flexGrow: 1, flexBasis: 240 } });

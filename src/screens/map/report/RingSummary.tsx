@@ -8,6 +8,7 @@ import { RING_MAX_AGE } from '@/constants/limits';
 import { useCoverage } from '@/hooks/useFireData';
 import { dotted, type Format, useFormat } from '@/hooks/useFormat';
 import { useRingSources } from '@/hooks/useRingSources';
+import { WORTH_NAMING_KM } from '@/hooks/useSavedPlaces';
 import { useDevice } from '@/hooks/useStores';
 import { type Verdict, verdictOf } from '@/models/coverage/verdict';
 import { LIVE, type Period } from '@/models/fires/period';
@@ -26,7 +27,6 @@ function headline(verdict: Verdict, count: number, ring: Ring, format: Format): 
   const radius = format.distance(ring.radiusKm);
   if (count > 0)
     return t(verdict.kind === 'found' ? 'ring.found' : 'ring.atLeast', { count, radius });
-  if ('reason' in verdict) return t(`map.short.${verdict.kind}`);
   return describeDoubt(verdict, format) ?? t('ring.none', { radius });
 }
 
@@ -47,6 +47,7 @@ export function RingSummary({ ring, period }: { ring: Ring; period: Period }) {
   const { count, newestAt } = summary;
   const verdict = verdictOf(count, coverage);
   const isEmpty = verdict.kind === 'none' || verdict.kind === 'noneAsOf';
+  const outside = beyond && offsetBetween(ring, beyond.sighting);
   const outdatedBy = coverage.stale && !coverage.gap && (online ? coverage.failure : 'offline');
 
   return (
@@ -60,7 +61,7 @@ export function RingSummary({ ring, period }: { ring: Ring; period: Period }) {
         color={count > 0 ? 'danger' : 'muted'}
         title={headline(verdict, count, ring, format)}
         cautions={[
-          'reason' in verdict && describeDoubt(verdict, format),
+          count > 0 && 'reason' in verdict && describeDoubt(verdict, format),
           outdatedBy && t('status.trouble', { reason: t(`gap.${outdatedBy}`) }),
           perimeter && describePerimeter(perimeter, format),
           earlier > 0 && t('ring.earlier', { count: earlier }),
@@ -70,11 +71,14 @@ export function RingSummary({ ring, period }: { ring: Ring; period: Period }) {
           dotted(
             newestAt !== null && t('ring.newest', { age: format.age(newestAt) }),
             coverage.checkedAt !== null &&
-              t('ring.checkedAt', { time: format.time(coverage.checkedAt) }),
+              verdict.kind !== 'noneAsOf' &&
+              t('ring.checkedAt', { time: format.atTime(coverage.checkedAt) }),
           ),
           hidden > 0 && t(count > 0 ? 'ring.moreHidden' : 'ring.hidden', { count: hidden }),
-          beyond &&
-            t('ring.beyond', { offset: format.offset(offsetBetween(ring, beyond.sighting)) }),
+          // Beside an unchecked ring, a far detection would suggest that there is none nearer.
+          outside &&
+            (isEmpty || outside.km <= WORTH_NAMING_KM) &&
+            t('ring.beyond', { offset: format.offset(outside) }),
           isEmpty && t('disclaimer.cloud'),
         ]}
         action={<Remedy verdict={verdict} />}

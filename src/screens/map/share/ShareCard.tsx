@@ -3,9 +3,9 @@ import { Image, View } from 'react-native';
 
 import { LegendMark } from '@/components/LegendMark';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Text, TextScaleLimit } from '@/components/ui/Text';
 import { describePosition } from '@/components/wording';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, TEXT_SCALE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import { formatDecimal } from '@/models/coordinates/format';
@@ -57,30 +57,32 @@ export function ShareCard({ subject, map, onReady, onError }: Props) {
           <LegendMark kind={subject.source === 'CWFIS' ? 'hotspot' : subject.source} />
         </View>
       </View>
-      <Column gap="md" style={styles.words}>
-        <Column gap="xxs">
-          <Text variant="label" color="muted">
-            {subject.title}
-          </Text>
-          <Text variant="title">{formatDecimal(subject.position)}</Text>
-          <Text>{describePosition(subject.position, format)}</Text>
-          <Text variant="caption" color="muted">
-            {`${formatUtc(subject.seenAt)} UTC · ${describeSource(subject)}`}
-          </Text>
-        </Column>
-        <Text variant="label" color="caution" style={styles.warning}>
-          {t('share.notAnAlert')}
-        </Text>
-        <Row gap="sm">
-          <Image source={appMark} {...loading} style={styles.mark} />
-          <Text variant="heading">Emberglass</Text>
-          <Column grow>
-            <Text variant="tiny" color="muted" trailing>
-              {t(subject.source === 'CWFIS' ? 'share.creditCwfis' : 'share.creditFirms')}
+      <TextScaleLimit value={TEXT_SCALE.none}>
+        <Column gap="md" style={styles.words}>
+          <Column gap="xxs">
+            <Text variant="label" color="muted">
+              {subject.title}
+            </Text>
+            <Text variant="title">{formatDecimal(subject.position)}</Text>
+            <Text>{describePosition(subject.position, format)}</Text>
+            <Text variant="caption" color="muted">
+              {`${formatUtc(subject.seenAt)} UTC · ${describeSource(subject)}`}
             </Text>
           </Column>
-        </Row>
-      </Column>
+          <Text variant="label" color="caution" style={styles.warning}>
+            {t('share.notAnAlert')}
+          </Text>
+          <Row gap="sm">
+            <Image source={appMark} {...loading} style={styles.mark} />
+            <Text variant="heading">Emberglass</Text>
+            <Column grow>
+              <Text variant="tiny" color="muted" trailing>
+                {t(subject.source === 'CWFIS' ? 'share.creditCwfis' : 'share.creditFirms')}
+              </Text>
+            </Column>
+          </Row>
+        </Column>
+      </TextScaleLimit>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LegendMark } from '@/components/LegendMark';
 import { Announced } from '@/components/ui/Announced';
@@ -9,6 +10,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { SPACE } from '@/constants/theme';
 import { usePeriod, useSelection } from '@/hooks/useFireData';
 import { useFormat } from '@/hooks/useFormat';
 import { useSliced } from '@/hooks/useSliced';
@@ -57,7 +59,7 @@ export function FiltersSheet() {
         on={draft.modisEnabled}
         onChange={(modisEnabled) => edit({ modisEnabled })}
       >
-        <Row>
+        <Row gap="sm">
           <Column grow>
             <Text variant="caption" color="muted">
               {t('filters.minConfidence')}
@@ -79,7 +81,7 @@ export function FiltersSheet() {
         on={draft.viirsEnabled}
         onChange={(viirsEnabled) => edit({ viirsEnabled })}
       >
-        <Column gap="sm">
+        <Column gap="sm" style={styles.classes}>
           <Text variant="caption" color="muted">
             {t('filters.minClass')}
           </Text>
@@ -143,3 +145,5 @@ function Preview({ draft }: { draft: Filters }) {
     </Announced>
   );
 }
+
+const styles = StyleSheet.create({ classes: { paddingBottom: SPACE.sm } });

@@ -17,6 +17,7 @@ import standardDark from '@assets/base-maps/standard-dark.png';
 import standardLight from '@assets/base-maps/standard-light.png';
 
 import { SheetFrame } from './SheetFrame';
+import { useKeepCentreVisible } from './useKeepCentreVisible';
 
 const LAYERS = [
   { setting: 'canadaHotspots', mark: 'hotspot' },
@@ -32,6 +33,7 @@ export function LayersSheet() {
   const { t } = useFormat();
   const { settings } = useStores();
   const chosen = useSettings((state) => state);
+  useKeepCentreVisible();
   return (
     <SheetFrame title={t('tools.layers')}>
       <Card gap="md">

@@ -1,15 +1,17 @@
 import { type ReactNode, use } from 'react';
-import { type FlatListProps, StyleSheet, View } from 'react-native';
+import { type FlatListProps, View } from 'react-native';
 import { FlatList, ScrollView } from 'react-native-actions-sheet';
 
 import { IconButton } from '@/components/ui/Button';
 import { SHEET_OPENING_MS } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
+import { Text, TextScaleLimit } from '@/components/ui/Text';
+import { SPACE, TEXT_SCALE } from '@/constants/theme';
 import { useFocusReturn } from '@/hooks/useFocusReturn';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useStores } from '@/hooks/useStores';
+import { themedStyles } from '@/hooks/useTheme';
 
 import { ListHeightContext } from './sheetContexts';
 
@@ -26,29 +28,33 @@ function Header({ title, subtitle, badge, action, dismissal = 'close' }: SheetHe
   const { t } = useFormat();
   const { panels } = useStores();
   const titleRef = useFocusReturn(SHEET_OPENING_MS);
+  const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
-    <Row gap="md" style={styles.header}>
-      {badge}
-      <Column grow accessible ref={titleRef} tabIndex={-1} style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.3}>
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={3} maxFontSizeMultiplier={1.3}>
-            {subtitle}
+    <TextScaleLimit value={TEXT_SCALE.pinned}>
+      <Row gap="md" style={[styles.header, isCompact && styles.compactHeader]}>
+        {badge}
+        <Column grow accessible ref={titleRef} tabIndex={-1} style={styles.titles}>
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={3}>
+            {title}
           </Text>
+          {subtitle && (
+            <Text variant="caption" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {action}
+        {dismissal !== 'none' && (
+          <IconButton
+            icon={dismissal === 'close' ? 'close' : 'chevron-down'}
+            label={t(`common.${dismissal}`)}
+            onPress={() => panels.record({ type: 'closed' })}
+            style={styles.dismiss}
+          />
         )}
-      </Column>
-      {action}
-      {dismissal !== 'none' && (
-        <IconButton
-          icon={dismissal === 'close' ? 'close' : 'chevron-down'}
-          label={t(`common.${dismissal}`)}
-          onPress={() => panels.record({ type: 'closed' })}
-          style={styles.dismiss}
-        />
-      )}
-    </Row>
+      </Row>
+    </TextScaleLimit>
   );
 }
 
@@ -60,6 +66,7 @@ interface FrameProps extends SheetHeading {
 
 /** A sheet as tall as its content, which scrolls where the screen is too short for it. */
 export function SheetFrame({ footer, children, ...heading }: FrameProps) {
+  const styles = useStyles();
   return (
     <View role="dialog" aria-label={heading.title} style={styles.shrinking}>
       <Header {...heading} />
@@ -69,8 +76,8 @@ export function SheetFrame({ footer, children, ...heading }: FrameProps) {
         </Column>
       </ScrollView>
       {footer && (
-        <Column gap="sm" style={styles.padded}>
-          {footer}
+        <Column gap="sm" style={[styles.padded, styles.footer]}>
+          <TextScaleLimit value={TEXT_SCALE.pinned}>{footer}</TextScaleLimit>
         </Column>
       )}
     </View>
@@ -90,6 +97,7 @@ export function ListSheetFrame<Item>({
   children,
   ...heading
 }: ListProps<Item>) {
+  const styles = useStyles();
   return (
     <View
       role="dialog"
@@ -114,11 +122,13 @@ export function ListSheetFrame<Item>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   shrinking: { flexShrink: 1 },
   header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  compactHeader: { paddingTop: 0, paddingBottom: SPACE.sm },
   titles: { outlineWidth: 0, outlineStyle: 'solid' },
   dismiss: { alignSelf: 'flex-start', marginLeft: -SPACE.sm, marginRight: -10 },
   padded: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   listHead: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
-});
+  footer: { paddingTop: SPACE.sm, borderTopWidth: 1, borderColor: colors.hairline },
+}));

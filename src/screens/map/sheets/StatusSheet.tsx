@@ -1,10 +1,13 @@
+import { StyleSheet } from 'react-native';
+
 import { LegendMark, type MarkKind } from '@/components/LegendMark';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Group } from '@/components/ui/Group';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { STALE_AFTER } from '@/constants/limits';
+import { SPACE } from '@/constants/theme';
 import { usePeriod, useViewCells } from '@/hooks/useFireData';
 import { dotted, useFormat } from '@/hooks/useFormat';
 import { useFires, useHotspots, usePerimeters, useStores } from '@/hooks/useStores';
@@ -18,9 +21,9 @@ import type { LayerState } from '@/state/canada';
 import { SheetFrame } from './SheetFrame';
 
 const STATUS_LOOKS = {
-  idle: { fill: 'well', ink: 'muted' },
-  loading: { fill: 'well', ink: 'muted' },
-  fresh: { fill: 'accentTint', ink: 'accent' },
+  idle: { fill: 'background', ink: 'muted' },
+  loading: { fill: 'background', ink: 'muted' },
+  fresh: { fill: 'background', ink: 'accent' },
   stale: { fill: 'cautionTint', ink: 'caution' },
   error: { fill: 'dangerTint', ink: 'danger' },
 } as const;
@@ -84,11 +87,11 @@ export function StatusSheet() {
         )
       }
     >
-      <Card gap="md">
+      <Group>
         {sources.map((source) => (
           <SourceRow key={source.name} source={source} />
         ))}
-      </Card>
+      </Group>
       <Text variant="caption" color="muted">
         {t('status.explanation')}
       </Text>
@@ -97,7 +100,7 @@ export function StatusSheet() {
 }
 
 function SourceRow({ source }: { source: SourceState }) {
-  const { t, time, age } = useFormat();
+  const { t, atTime, age } = useFormat();
   const { name, mark, checkedAt, failure, gap, batches } = source;
   const status = statusOf(source);
   const newestAt = Math.max(0, ...batches.map((batch) => batch.newestAt ?? 0));
@@ -106,13 +109,13 @@ function SourceRow({ source }: { source: SourceState }) {
   const lines = [
     trouble && t('status.trouble', { reason: t(`gap.${trouble}`) }),
     dotted(
-      checkedAt !== null && t('ring.checkedAt', { time: time(checkedAt) }),
+      checkedAt !== null && t('ring.checkedAt', { time: atTime(checkedAt) }),
       batches.length > 0 && t('status.skipped', { count: skipped }),
     ),
     newestAt > 0 && t('ring.newest', { age: age(newestAt) }),
   ];
   return (
-    <Row gap="md" testID="source-status">
+    <Row gap="md" testID="source-status" style={styles.source}>
       <LegendMark kind={mark} />
       <Column grow>
         <Row gap="sm">
@@ -128,3 +131,5 @@ function SourceRow({ source }: { source: SourceState }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ source: { paddingVertical: SPACE.sm } });
