@@ -111,7 +111,7 @@ export function createSearchStore(
       scrollOffset = 0;
       read('', 0);
     },
-    scrolled: (offset: number) => void (scrollOffset = offset),
-    scrollOffset: () => scrollOffset,
+    setScrollOffset: (offset: number) => void (scrollOffset = offset),
+    getScrollOffset: () => scrollOffset,
   };
 }

@@ -11,7 +11,7 @@ import { useSearch, useStores } from '@/hooks/useStores';
 
 import { SearchItemRow } from './SearchItemRow';
 import { SearchMessage } from './SearchMessage';
-import { useScrollMemory } from './useScrollMemory';
+import { useScrollRestoration } from './useScrollRestoration';
 import { type Choice, isChoice, useSearchItems } from './useSearchItems';
 
 export function SearchScreen() {
@@ -90,7 +90,7 @@ export function SearchScreen() {
         ref={listRef}
         testID="search-list"
         {...usePageScroll()}
-        {...useScrollMemory(listRef)}
+        {...useScrollRestoration(listRef)}
         data={items}
         extraData={highlighted}
         renderItem={({ item }) => (
