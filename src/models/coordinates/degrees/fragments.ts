@@ -14,6 +14,9 @@ const LONG_NUMBERS = [
   /\d{6}(?:\.\d{1,9})?[ ,;]{1,3}-?\d{7}/,
 ];
 
+/** "52", "52." or "52,": the whole degrees of a latitude that is still being typed. */
+const LATITUDE_PREFIX = /^[1-8]?\d[.,]$|^[1-8]\d$/;
+
 /** "52 48" has no clue but its shape, which "N1 9" and "114 55", both postcodes, lack. */
 function isBareLatitude(angle: Angle): boolean {
   const [, minutes, seconds] = angle.parts;
@@ -43,12 +46,13 @@ function lastWordIndex(tokens: Token[]): number {
 export function readFragments(text: string, parse: Parse): Query | undefined {
   const lastWord = lastWordIndex(parse.tokens);
   // Less is needed at the end of the text, where typing goes on, and least with no words at all.
-  const isTelling = (angle: Angle) =>
+  const isCoordinateLike = (angle: Angle) =>
     lastWord < 0
       ? cluesIn(angle) > 0 || isBareLatitude(angle)
       : cluesIn(angle) >= (angle.start > lastWord ? CONVINCING - 1 : CONVINCING);
   const isCoordinate =
-    parse.angles.flat().some(isTelling) || LONG_NUMBERS.some((numbers) => numbers.test(text));
+    parse.angles.flat().some(isCoordinateLike) ||
+    [LATITUDE_PREFIX, ...LONG_NUMBERS].some((pattern) => pattern.test(text));
   if (!isCoordinate) return undefined;
   return invalid(hasBothHalves(parse) ? 'unreadable' : 'incomplete');
 }
