@@ -14,9 +14,10 @@ import {
   type StorageTrouble,
   troubleOf,
 } from './database';
+import { decodeUnits } from './decodeUnits';
 import { evictDownTo, markUsed, usedBytes } from './eviction';
 import { parseJson } from './json';
-import { decodeUnits, readUnits } from './readUnits';
+import { readUnits } from './readUnits';
 import { writeUnits } from './writeUnits';
 
 /** How SQLite words a damaged file, header or schema. */
