@@ -35,6 +35,12 @@ const onPhone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    // Metro resolves this to its source, which the worklets plugin needs. Jest takes the CommonJS build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testMatch: ['<rootDir>/**/*.phone.test.ts?(x)'],
 });
 

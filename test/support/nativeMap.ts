@@ -38,7 +38,10 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** Commands sent to native views since the map last settled. */
 export const commands = mockCommands;
 
-/** `camera` is the centre of the whole canvas, and `insets` what the map leaves out to centre. */
+/**
+ * `camera` is the centre of the whole canvas, and `insets` what the map leaves out to centre.
+ * A snapshot waits for `onSnapshot`, if a test sets one, and fails with it.
+ */
 export const nativeMap = { camera: undefined, size: undefined, insets: NO_INSETS, snapshots: [] };
 
 /** Says which Google keys the build has. It starts with one for Android alone. */
@@ -81,6 +84,7 @@ Object.assign(airMaps, {
     shifted(nativeMap.camera, x - nativeMap.size.width / 2, y - nativeMap.size.height / 2),
   async takeSnapshot(_tag, config) {
     nativeMap.snapshots.push(JSON.parse(config));
+    await nativeMap.onSnapshot?.();
     return Platform.OS === 'ios'
       ? '/Documents/snapshot-1.png'
       : 'file:///cache/AirMapSnapshot1.png';
@@ -114,7 +118,12 @@ export async function settleMap() {
 export async function startMap(size = { width: 390, height: 844 }, safeArea = NO_INSETS) {
   const { mapPadding, initialCamera, initialRegion } = mapView().props;
   commands.length = 0;
-  Object.assign(nativeMap, { size, insets: mapPadding ?? safeArea, snapshots: [] });
+  Object.assign(nativeMap, {
+    size,
+    insets: mapPadding ?? safeArea,
+    snapshots: [],
+    onSnapshot: null,
+  });
   lookAt(initialCamera ?? initialRegion);
   await emit('mapReady');
   await settleMap();
