@@ -6,9 +6,9 @@ import { DEFAULT_ADDRESSES } from '@/constants/addresses';
 import { createServices } from '@/services/createServices';
 
 import { adaptSqliteToBrowser } from './browserSqlite';
+import { clickOnSpaceKey } from './clickOnSpaceKey';
 import { createBrowserMap } from './map/BrowserMap';
 import './page.css';
-import { clickOnSpaceKey } from './clickOnSpaceKey';
 import { SampleDataMark } from './SampleDataMark';
 import { createShareTarget } from './shareTarget';
 import { STAND_IN_KEY } from './standInKey';
