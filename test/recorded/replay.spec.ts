@@ -1,4 +1,5 @@
 import { readExpected, readRecorded } from './recorded';
+import { waitUntilStable } from '../../scripts/screenshots/waitUntilStable';
 import { expect, test } from '../e2e/support/fixtures';
 
 const { rings } = readExpected();
@@ -19,7 +20,7 @@ test('the map counts the 2023-08-01 world file correctly over Canada', async ({
   const detections = await app.map.expectCount(fireData.getLive());
 
   expect(detections.length).toBeGreaterThan(1000);
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await waitUntilStable(page, false);
   await page.screenshot({ path: 'build/screenshots/recorded/canada-2023-08-01.png' });
 });
 

@@ -30,7 +30,7 @@ export const NO_POWER = -(2 ** 31);
 /** The detections of one unit. Rows of one tile lie together, as a run. */
 export interface Block extends Unit {
   size: number;
-  /** The columns one after another, then a checksum. */
+  /** The columns one after another. */
   words: Int32Array;
   /** For each run, its end row (exclusive) shifted above its 8-bit tile. */
   runs: number[];
@@ -39,54 +39,28 @@ export interface Block extends Unit {
 export const RUN_TILE_MASK = 0xff;
 export const RUN_END_SHIFT = 8;
 
-function checksum(words: Int32Array, day: Day): number {
+function computeChecksum(words: Int32Array, day: Day): number {
   let sum = day;
-  for (let index = words.length - 2; index >= 0; index--) sum = (sum * 31 + words[index]!) | 0;
+  for (let index = words.length - 1; index >= 0; index--) sum = (sum * 31 + words[index]!) | 0;
   return sum;
 }
 
-/** `tiles` gives the offsets in `pile` at which each tile's rows start, in column order. */
-export function packBlock(
-  { feed, day, cell }: Unit,
-  pile: Int32Array,
-  tiles: Map<number, number[]>,
-): Block {
-  const runs: number[] = [];
-  let size = 0;
-  tiles.forEach((offsets, tile) => runs.push(((size += offsets.length) << RUN_END_SHIFT) | tile));
-  const words = new Int32Array(size * WORDS_PER_ROW + 1);
-  let row = 0;
-  tiles.forEach((offsets) => {
-    transpose(pile, offsets, words, row, size);
-    row += offsets.length;
-  });
-  words[words.length - 1] = checksum(words, day);
-  return { feed, day, cell, size, words, runs };
+/** The stored format: `words`, then a 32-bit checksum. */
+export function blockToBytes({ words, day }: Block): Uint8Array {
+  const storedWords = new Int32Array(words.length + 1);
+  storedWords.set(words);
+  storedWords[words.length] = computeChecksum(words, day);
+  return new Uint8Array(storedWords.buffer);
 }
-
-function transpose(
-  pile: Int32Array,
-  offsets: number[],
-  words: Int32Array,
-  firstRow: number,
-  size: number,
-): void {
-  const end = size * WORDS_PER_ROW;
-  for (let index = 0, count = offsets.length; index < count; index++) {
-    let from = offsets[index]!;
-    for (let to = firstRow + index; to < end; to += size) words[to] = pile[from++]!;
-  }
-}
-
-export const blockToBytes = (block: Block) => new Uint8Array(block.words.buffer);
 
 /** Null unless the bytes are an undamaged block of this very unit. */
 export function blockFromBytes({ feed, day, cell }: Unit, bytes: Uint8Array): Block | null {
   const size = (bytes.byteLength / Int32Array.BYTES_PER_ELEMENT - 1) / WORDS_PER_ROW;
   if (!Number.isInteger(size) || size < 1) return null;
   // A copy, since the database's bytes need not be aligned.
-  const words = new Int32Array(bytes.slice().buffer);
-  if (words[words.length - 1] !== checksum(words, day)) return null;
+  const storedWords = new Int32Array(bytes.slice().buffer);
+  const words = storedWords.subarray(0, -1);
+  if (storedWords[words.length] !== computeChecksum(words, day)) return null;
 
   const south = southOf(cell);
   const west = westOf(cell);

@@ -1,69 +1,82 @@
 import { MINUTE } from '@/constants/time';
 
 import { type Day, startOf } from '../days';
-import { type Block, packBlock } from './block';
+import { type Block, RUN_END_SHIFT, type Unit, WORDS_PER_ROW } from './block';
 import type { Feed } from './feeds';
-import { createRowPile, type RowValues } from './rowPile';
+import { createRowBuffer, type RowList, type RowValues } from './rowBuffer';
 import { MINUTE_SHIFT } from './stamp';
-import { CELL_STEPS, southOf, STEPS_PER_DEGREE, tileAt, westOf } from './tiles';
-import { type Cell, CELL_COUNT, cellAt } from '../geo/grid';
+import { southOf, STEPS_PER_DEGREE, TILE_STEPS, tileAt, westOf } from './tiles';
+import { CELL_COUNT, cellAt } from '../geo/grid';
 import type { Sliced } from '../sliced';
 
 export type AddRow = (...values: RowValues) => void;
 
-interface Draft {
-  day: Day;
-  cell: Cell;
-  south: number;
-  west: number;
-  latestStamp: number;
-  /** Where each tile's rows lie in the pile. */
-  tiles: Map<number, number[]>;
+interface PendingBlock extends Unit {
+  rowsByTile: Map<number, RowList>;
 }
+
+const LAT_OFFSET_STEPS = 90 * STEPS_PER_DEGREE;
+const LON_OFFSET_STEPS = 180 * STEPS_PER_DEGREE;
+/** Greater than the world's number of tile rows and of tile columns. */
+const TILE_KEY_BASE = 1153;
 
 /** Sorts one feed's rows, in any order, into blocks. */
 export function createBlockBuilder(feed: Feed) {
-  const pile = createRowPile();
-  const drafts = new Map<number, Draft>();
-  const [append, span] = [pile.append, CELL_STEPS];
-  let draft: Draft | undefined;
+  const { appendRow, copyToColumns } = createRowBuffer();
+  const pendingBlocks = new Map<number, PendingBlock>();
+  const rowsByWorldTile = new Map<number, RowList>();
+  const tileSteps = TILE_STEPS;
+  let [newestDay, newestStamp] = [-1, 0];
 
-  function draftAt(day: Day, lat: number, lon: number): Draft {
+  function getTileRows(day: Day, lat: number, lon: number): RowList {
     const cell = cellAt(lat / STEPS_PER_DEGREE, lon / STEPS_PER_DEGREE);
     const key = day * CELL_COUNT + cell;
-    if (!drafts.has(key)) {
-      const [south, west] = [southOf(cell), westOf(cell)];
-      drafts.set(key, { day, cell, south, west, latestStamp: 0, tiles: new Map() });
-    }
-    return drafts.get(key)!;
+    if (!pendingBlocks.has(key)) pendingBlocks.set(key, { feed, day, cell, rowsByTile: new Map() });
+    const { rowsByTile } = pendingBlocks.get(key)!;
+    const tile = tileAt(lat - southOf(cell), lon - westOf(cell));
+    if (!rowsByTile.has(tile)) rowsByTile.set(tile, { lastOffset: 0, rowCount: 0 });
+    return rowsByTile.get(tile)!;
   }
 
-  const add: AddRow = (day, lat, lon, stamp, power, brightness, pixel) => {
-    const at = append(day, lat, lon, stamp, power, brightness, pixel);
-    if (at === null) return;
-    // Neighbouring rows come from one satellite scan, so they mostly share a draft.
-    const north = draft?.day === day ? lat - draft.south : -1;
-    const east = draft ? lon - draft.west : -1;
-    if (!draft || north < 0 || north >= span || east < 0 || east >= span)
-      draft = draftAt(day, lat, lon);
-    if (stamp > draft.latestStamp) draft.latestStamp = stamp;
-
-    const tile = tileAt(lat - draft.south, lon - draft.west);
-    const rows = draft.tiles.get(tile);
-    if (rows) rows[rows.length] = at;
-    else draft.tiles.set(tile, [at]);
+  const addRow: AddRow = (day, lat, lon, stamp, power, brightness, pixel) => {
+    const tileRow = ((lat + LAT_OFFSET_STEPS) / tileSteps) | 0;
+    const tileColumn = ((lon + LON_OFFSET_STEPS) / tileSteps) | 0;
+    const key = (day * TILE_KEY_BASE + tileRow) * TILE_KEY_BASE + tileColumn;
+    let rows = rowsByWorldTile.get(key);
+    if (!rows) rowsByWorldTile.set(key, (rows = getTileRows(day, lat, lon)));
+    appendRow(rows, day, lat, lon, stamp, power, brightness, pixel);
+    if (day > newestDay || (day === newestDay && stamp > newestStamp)) {
+      newestDay = day;
+      newestStamp = stamp;
+    }
   };
 
-  function* build(): Sliced<{ blocks: Block[]; rowCount: number; newestAt: number | null }> {
-    const blocks: Block[] = [];
-    let newestAt: number | null = null;
-    for (const { day, cell, tiles, latestStamp } of drafts.values()) {
-      blocks.push(packBlock({ feed, day, cell }, pile.words(), tiles));
-      newestAt = Math.max(newestAt ?? 0, startOf(day) + (latestStamp >> MINUTE_SHIFT) * MINUTE);
-      yield;
-    }
-    return { blocks, rowCount: blocks.reduce((sum, { size }) => sum + size, 0), newestAt };
+  function packBlock({ day, cell, rowsByTile }: PendingBlock): Block {
+    let size = 0;
+    rowsByTile.forEach(({ rowCount }) => (size += rowCount));
+    const words = new Int32Array(size * WORDS_PER_ROW);
+    const runs: number[] = [];
+    let endRow = 0;
+    rowsByTile.forEach((rows, tile) => {
+      endRow += rows.rowCount;
+      runs.push((endRow << RUN_END_SHIFT) | tile);
+      copyToColumns(rows, words, size, endRow);
+    });
+    return { feed, day, cell, size, words, runs };
   }
 
-  return { add, build };
+  function* buildBlocks(): Sliced<{ blocks: Block[]; rowCount: number; newestAt: number | null }> {
+    const blocks: Block[] = [];
+    for (const pendingBlock of pendingBlocks.values()) {
+      blocks.push(packBlock(pendingBlock));
+      yield;
+    }
+    return {
+      blocks,
+      rowCount: blocks.reduce((sum, { size }) => sum + size, 0),
+      newestAt: newestDay < 0 ? null : startOf(newestDay) + (newestStamp >> MINUTE_SHIFT) * MINUTE,
+    };
+  }
+
+  return { addRow, buildBlocks };
 }

@@ -9,8 +9,8 @@ import type { FireReply } from './fireSource';
 import { refusalOf } from './refusal';
 import { createRowReader, type RowReader } from './rowReader';
 
-/** About 100 rows: few enough that their strings are gone before the next collection. */
-const SLICE_LENGTH = 8 * 1024;
+/** About 800 rows, which take a few milliseconds to parse. */
+const SLICE_LENGTH = 64 * 1024;
 /** A row is about 80 characters, so a line this long is malformed however it goes on. */
 const LONGEST_LINE = 1024;
 
@@ -21,19 +21,23 @@ export function createCsvReader(feed: Feed) {
   let unfinishedLine = '';
   let skippedRows = 0;
 
-  function readLine(row: string[]): void {
-    if (readRow?.(row) || row.join().trim() === '') return;
+  /** A row that is no detection is blank, the header or malformed. */
+  function handleRejectedRow(row: string[]): void {
+    if (row.join().trim() === '') return;
     if (readRow) {
       skippedRows++;
       return;
     }
-    readRow = createRowReader(row, instrumentOf(feed), builder.add);
+    readRow = createRowReader(row, instrumentOf(feed), builder.addRow);
     if (!readRow) throw refusalOf(row.join());
   }
 
   function readLines(text: string): void {
     // FIRMS quotes no field, and fast mode keeps a stray quote from swallowing the next rows.
-    parse<string[]>(text, { delimiter: ',', newline: '\n', fastMode: true }).data.forEach(readLine);
+    const rows = parse<string[]>(text, { delimiter: ',', newline: '\n', fastMode: true }).data;
+    for (let index = 0; index < rows.length; index++) {
+      if (!readRow?.(rows[index]!)) handleRejectedRow(rows[index]!);
+    }
   }
 
   return {
@@ -49,7 +53,7 @@ export function createCsvReader(feed: Feed) {
 
     *end(): Sliced<FireReply> {
       readLines(unfinishedLine);
-      const built = yield* builder.build();
+      const built = yield* builder.buildBlocks();
       if (!readRow || (built.rowCount === 0 && skippedRows > 0))
         throw new ServiceFailure('badReply');
       return { ...built, skippedRows };

@@ -3,10 +3,11 @@ import type { Instrument } from '@/models/fires/feeds';
 import { CONFIDENCE_CLASSES, MAX_MODIS_CONFIDENCE, rankOf } from '@/models/fires/filters';
 import { type Satellite, SATELLITES } from '@/models/fires/stamp';
 
-// Each reader turns a field with few distinct values into its part of a stamp.
+// Each reader turns a field with few distinct values into its stored integer.
 
 /** Negative, so that one comparison checks several fields joined by a bitwise OR. */
 const UNREADABLE = -1;
+const MAX_PIXEL_KM = 10;
 
 const SATELLITE_NAMES = new Map<string, Satellite>([
   ['t', 'Terra'],
@@ -49,3 +50,9 @@ export const readNight = (field: string) => (clean(field) === 'n' ? 1 : 0);
 
 export const readHeatSource = (field: string) =>
   /^[0-3]$/.test(clean(field)) ? Number(field) + 1 : 0;
+
+/** Hundredths of a km, or 0 when the field is invalid. */
+export function readPixelSide(field: string): number {
+  const lengthKm = Number(field);
+  return lengthKm > 0 && lengthKm < MAX_PIXEL_KM ? Math.round(lengthKm * 100) : 0;
+}
