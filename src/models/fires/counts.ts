@@ -10,10 +10,13 @@ import { TOTALS_PER_RUN, totalsOf } from './totals';
 import type { Box } from '../geo/box';
 import type { Sliced } from '../sliced';
 
-/** Exact, yet reads rows only in the tiles that the patch's edge crosses. */
 function countSlice(slice: Slice, patch: Patch): number {
-  const { count: whole, byRun } = totalsOf(slice);
-  if (patch.overlap === WHOLE_CELL) return whole;
+  return patch.overlap === WHOLE_CELL ? totalsOf(slice).count : countPartialSlice(slice, patch);
+}
+
+/** Reads rows only in the tiles that the patch's edge crosses. */
+function countPartialSlice(slice: Slice, patch: Patch): number {
+  const { byRun } = totalsOf(slice);
   const stride = TOTALS_PER_RUN;
   let count = 0;
   scanSlice(
@@ -27,9 +30,10 @@ function countSlice(slice: Slice, patch: Patch): number {
 
 export function countIn(selection: Selection, area: Box): number {
   let count = 0;
-  patchesOf(selection, area).forEach((patch) =>
-    patch.selected.slices.forEach((slice) => (count += countSlice(slice, patch))),
-  );
+  for (const patch of patchesOf(selection, area)) {
+    const { slices } = patch.selected;
+    for (let index = 0; index < slices.length; index++) count += countSlice(slices[index]!, patch);
+  }
   return count;
 }
 

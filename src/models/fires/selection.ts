@@ -30,27 +30,42 @@ export interface CellSelection {
 /** The held detections of a period that pass the filters. Later deliveries do not change it. */
 export type Selection = readonly CellSelection[];
 
-/** Looks at blocks only, never at rows. */
+/** Linear in the number of blocks. It reads no rows. */
 export function select(holdings: Holdings, period: Period, filters: Filters): Selection {
-  const minimums = new Map(
-    feedsOf(period).map((feed) => [feed, minConfidenceOf(filters, instrumentOf(feed))]),
-  );
-  const cells = new Map<Cell, CellSelection>();
+  const selectionsByCell = new Map<Cell, CellSelection>();
+  // Blocks of one feed and day are mostly adjacent, so these are looked up only on change.
+  let previousBlock: Block | undefined;
+  let minConfidence = Infinity;
+  let batchesByCell: readonly (Batch | undefined)[] = [];
+  const isLive = period === LIVE;
+
   holdings.forEachBlock((block) => {
     const { feed, day, cell } = block;
-    const minConfidence = minimums.get(feed) ?? Infinity;
-    if (minConfidence === Infinity) return;
-    if (period !== LIVE && (day < period.first || day > period.last)) return;
-    const batch = holdings.batchesOf(feed, period === LIVE ? LIVE : day)[cell];
-    const minStamp = batch && (period === LIVE ? liveStart(block, batch) : 0);
+    if (!isLive && (day < period.first || day > period.last)) return;
+    if (feed !== previousBlock?.feed || day !== previousBlock.day) {
+      previousBlock = block;
+      minConfidence = feedsOf(period).includes(feed)
+        ? minConfidenceOf(filters, instrumentOf(feed))
+        : Infinity;
+      batchesByCell =
+        minConfidence === Infinity ? [] : holdings.batchesOf(feed, isLive ? LIVE : day);
+    }
+    const batch = batchesByCell[cell];
+    const minStamp = batch && (isLive ? liveStart(block, batch) : 0);
     if (!batch || minStamp === undefined) return;
 
     const slice = { block, batch, minConfidence, minStamp };
-    const selected = cells.get(cell);
-    if (selected) selected.slices.push(slice);
-    else cells.set(cell, { cell, south: southOf(cell), west: westOf(cell), slices: [slice] });
+    const cellSelection = selectionsByCell.get(cell);
+    if (cellSelection) cellSelection.slices.push(slice);
+    else
+      selectionsByCell.set(cell, {
+        cell,
+        south: southOf(cell),
+        west: westOf(cell),
+        slices: [slice],
+      });
   });
-  return Array.from(cells.values());
+  return Array.from(selectionsByCell.values());
 }
 
 /** The stamp at which the block enters the 24 h before the batch, if it does. */

@@ -23,25 +23,35 @@ const SUMS_PER_TILE = 4;
 export class Tally {
   private readonly sums = new Float64Array(TILES_PER_CELL * SUMS_PER_TILE);
   private slices: readonly Slice[] = [];
-  private counted = new Set<Totals>();
+  private summedTotals: Totals[] = [];
   private binsByLevel: Bin[][] = [];
 
   constructor(private readonly cell: Cell) {}
 
   /** `level` is at most TILE_BITS. */
   bins(slices: readonly Slice[], level: number): Bin[] {
-    if (slices !== this.slices) this.recount(slices);
+    if (slices !== this.slices) this.updateSums(slices);
     return (this.binsByLevel[level] ??= this.gather(level));
   }
 
-  private recount(slices: readonly Slice[]): void {
-    const wanted = slices.map(totalsOf);
-    const added = wanted.filter((totals) => !this.counted.delete(totals));
-    if (added.length > 0 || this.counted.size > 0) this.binsByLevel = [];
-    if (added.length === wanted.length) this.sums.fill(0);
-    else this.counted.forEach((gone) => this.add(gone, -1));
+  private updateSums(slices: readonly Slice[]): void {
+    const currentTotals = slices.map(totalsOf);
+    // New blocks are appended, so most updates share a long prefix with the previous one.
+    let prefixLength = 0;
+    while (
+      prefixLength < currentTotals.length &&
+      currentTotals[prefixLength] === this.summedTotals[prefixLength]
+    ) {
+      prefixLength++;
+    }
+    const removed = new Set(this.summedTotals.slice(prefixLength));
+    const added = currentTotals.slice(prefixLength).filter((totals) => !removed.delete(totals));
+
+    if (added.length > 0 || removed.size > 0) this.binsByLevel = [];
+    if (added.length === currentTotals.length) this.sums.fill(0);
+    else removed.forEach((totals) => this.add(totals, -1));
     added.forEach((totals) => this.add(totals, 1));
-    this.counted = new Set(wanted);
+    this.summedTotals = currentTotals;
     this.slices = slices;
   }
 

@@ -4,7 +4,7 @@ import { seenAtOf, type Sighting, sightingOf } from '../fires/detection';
 import { scan } from '../fires/scan';
 import type { Selection, Slice } from '../fires/selection';
 import { STEPS_PER_DEGREE } from '../fires/tiles';
-import { distanceKm, EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../geo/position';
+import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../geo/position';
 
 export interface Nearby {
   sighting: Sighting;
@@ -13,14 +13,8 @@ export interface Nearby {
 
 const HALF_WORLD_KM = Math.PI * EARTH_RADIUS_KM;
 
-/** `remoteness` is the haversine of the angle from the centre: cheaper than km, in the same order. */
-type RingVisitor = (
-  slice: Slice,
-  row: number,
-  lat: number,
-  lon: number,
-  remoteness: number,
-) => void;
+/** `haversine` is that of the angle from the centre. It sorts like the distance and costs less. */
+type RingVisitor = (slice: Slice, row: number, lat: number, lon: number, haversine: number) => void;
 
 export function scanRing(selection: Selection, ring: Ring, visit: RingVisitor): void {
   const { sin, cos } = Math;
@@ -34,19 +28,20 @@ export function scanRing(selection: Selection, ring: Ring, visit: RingVisitor): 
     const radians = lat * radiansPerStep;
     const sinLat = sin((radians - centreLat) / 2);
     const sinLon = sin((lon * radiansPerStep - centreLon) / 2);
-    const remoteness = sinLat * sinLat + centreCosine * cos(radians) * sinLon * sinLon;
-    if (remoteness <= limit) visit(slice, row, lat, lon, remoteness);
+    const haversine = sinLat * sinLat + centreCosine * cos(radians) * sinLon * sinLon;
+    if (haversine <= limit) visit(slice, row, lat, lon, haversine);
   });
 }
 
-const nearby = (ring: Ring, sighting: Sighting) => ({ sighting, km: distanceKm(ring, sighting) });
+const haversineToKm = (haversine: number) =>
+  2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 
 export function listRing(selection: Selection, ring: Ring): Nearby[] {
-  const found: Nearby[] = [];
-  scanRing(selection, ring, (slice, row, lat, lon) =>
-    found.push(nearby(ring, sightingOf(slice, row, lat, lon))),
+  const results: Nearby[] = [];
+  scanRing(selection, ring, (slice, row, lat, lon, haversine) =>
+    results.push({ sighting: sightingOf(slice, row, lat, lon), km: haversineToKm(haversine) }),
   );
-  return found.sort((a, b) => a.km - b.km || b.sighting.seenAt - a.sighting.seenAt);
+  return results.sort((a, b) => a.km - b.km || b.sighting.seenAt - a.sighting.seenAt);
 }
 
 export interface RingSummary {
@@ -63,21 +58,21 @@ export function summariseRing(
   ring: Ring,
   isMarked?: (slice: Slice, seenAt: number) => boolean,
 ): RingSummary {
-  let [count, marked, newestAt, least] = [0, 0, 0, Infinity];
+  let [count, marked, newestAt, minHaversine] = [0, 0, 0, Infinity];
   let nearest: Sighting | undefined;
-  scanRing(selection, ring, (slice, row, lat, lon, remoteness) => {
+  scanRing(selection, ring, (slice, row, lat, lon, haversine) => {
     const seenAt = seenAtOf(slice, row);
     count++;
     if (isMarked?.(slice, seenAt)) marked++;
     if (seenAt > newestAt) newestAt = seenAt;
-    if (remoteness >= least) return;
-    least = remoteness;
+    if (haversine >= minHaversine) return;
+    minHaversine = haversine;
     nearest = sightingOf(slice, row, lat, lon);
   });
   return {
     count,
     marked,
-    nearest: nearest ? nearby(ring, nearest) : null,
+    nearest: nearest ? { sighting: nearest, km: haversineToKm(minHaversine) } : null,
     newestAt: newestAt || null,
   };
 }
@@ -106,8 +101,8 @@ export function countRing(selection: Selection, ring: Ring): number {
 export function ringByDay(selection: Selection, ring: Ring) {
   const counts = new Map<Day, number>();
   const nearestKm = new Map<Day, number>();
-  scanRing(selection, ring, ({ block: { day } }, _row, _lat, _lon, remoteness) => {
-    const km = 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(remoteness));
+  scanRing(selection, ring, ({ block: { day } }, _row, _lat, _lon, haversine) => {
+    const km = haversineToKm(haversine);
     counts.set(day, (counts.get(day) ?? 0) + 1);
     if (km < (nearestKm.get(day) ?? Infinity)) nearestKm.set(day, km);
   });
