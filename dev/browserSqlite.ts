@@ -6,6 +6,10 @@ import type { Sql, SqlEngine, SqlValue } from '@/services/local/database';
 
 const BLOB_PREFIX = 'base64:';
 
+/** Each file operation is slow in a browser, so these reduce their number. */
+const BROWSER_PRAGMAS =
+  'PRAGMA page_size = 32768; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA locking_mode = EXCLUSIVE';
+
 const encodeBlob = (value: SqlValue) =>
   value instanceof Uint8Array ? BLOB_PREFIX + fromByteArray(value) : value;
 
@@ -34,7 +38,7 @@ function wrapWithTextBlobs(database: Sql): Sql {
   };
 }
 
-/** Works around two defects that expo-sqlite has in a browser only. */
+/** Works around the limitations that expo-sqlite has in a browser only. */
 export function adaptSqliteToBrowser(engine: SqlEngine): SqlEngine {
   // Concurrent opens each initialise the WebAssembly module, and the second one fails.
   const runSerially = pLimit(1);
@@ -42,7 +46,10 @@ export function adaptSqliteToBrowser(engine: SqlEngine): SqlEngine {
     ...engine,
     async openDatabaseAsync(name) {
       const database = await runSerially(() => engine.openDatabaseAsync(name));
-      return name === CACHE_FILE ? wrapWithTextBlobs(database) : database;
+      if (name !== CACHE_FILE) return database;
+      // A corrupt file fails here too. The cache's own first query detects and deletes it.
+      await database.execAsync(BROWSER_PRAGMAS).catch(() => {});
+      return wrapWithTextBlobs(database);
     },
   };
 }

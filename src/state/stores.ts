@@ -1,5 +1,6 @@
 import type { Country } from '@/models/countries/countries';
 import { RETRY, ROUTINE } from '@/models/coverage/freshness';
+import { LIVE } from '@/models/fires/period';
 import type { Services } from '@/services/services';
 
 import { openCoreStores } from './coreStores';
@@ -16,7 +17,9 @@ export async function openStores(services: Services) {
   const demands = createDemands(core, services.clock);
   const refresh = createRefreshStore(core, demands, services.clock);
   const stops = [keepCurrent(core, demands, refresh), core.device.watch()];
+  // Both reads overlap with the first render.
   void core.places.load();
+  void fires.restore(core.settings.getState().country.cells, LIVE);
 
   return {
     ...core,

@@ -30,7 +30,7 @@ export function MapScreen() {
         <TopBar frame={bars} onLayout={measure.topBar} />
         <BottomBar frame={bars} onLayout={measure.bottomBar} />
         <CardMakerContext value={makeCard}>
-          <PanelHost room={room} onHeight={measure.sheet} />
+          <PanelHost {...room} onHeight={measure.sheet} />
         </CardMakerContext>
       </ViewAnswerProvider>
     </View>

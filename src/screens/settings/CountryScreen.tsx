@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,20 +18,12 @@ import { searchCountries } from '@/models/countries/searchCountries';
 export function CountryScreen() {
   const { t } = useFormat();
   const styles = useStyles();
-  const { chooseCountry } = useStores();
-  const { goBack, showMap } = useAppNavigation();
   const { country: chosen, spokenLanguage } = useSettings((settings) => settings);
   const [text, setText] = useState('');
   const countries = useMemo(() => {
     const found = searchCountries(text, spokenLanguage);
     return text.trim() ? found : [chosen, ...found.filter((country) => country !== chosen)];
   }, [text, spokenLanguage, chosen]);
-
-  function choose(country: Country): void {
-    chooseCountry(country);
-    goBack();
-    showMap();
-  }
 
   return (
     <Page title={t('settings.country')}>
@@ -61,23 +53,39 @@ export function CountryScreen() {
             message={t('settings.noCountryHelp')}
           />
         }
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <GroupRow
-              role="radio"
-              aria-checked={item === chosen}
-              aria-label={item.names[spokenLanguage]}
-              leading={<Text variant="title">{flagOf(item)}</Text>}
-              label={item.names[spokenLanguage]}
-              icon={item === chosen ? 'check' : undefined}
-              onPress={() => choose(item)}
-            />
-          </View>
-        )}
+        renderItem={({ item }) => <CountryRow country={item} />}
       />
     </Page>
   );
 }
+
+const CountryRow = memo(function CountryRow({ country }: { country: Country }) {
+  const styles = useStyles();
+  const { chooseCountry } = useStores();
+  const { goBack, showMap } = useAppNavigation();
+  const { country: selectedCountry, spokenLanguage } = useSettings((settings) => settings);
+  const isSelected = country === selectedCountry;
+
+  function selectCountry(): void {
+    chooseCountry(country);
+    goBack();
+    showMap();
+  }
+
+  return (
+    <View style={styles.row}>
+      <GroupRow
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={country.names[spokenLanguage]}
+        leading={<Text variant="title">{flagOf(country)}</Text>}
+        label={country.names[spokenLanguage]}
+        icon={isSelected ? 'check' : undefined}
+        onPress={selectCountry}
+      />
+    </View>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },

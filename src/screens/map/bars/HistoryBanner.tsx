@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Announced } from '@/components/ui/Announced';
@@ -11,7 +12,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useFires, useSettings, useStores } from '@/hooks/useStores';
 import { themedStyles } from '@/hooks/useTheme';
 
-export function HistoryBanner() {
+export const HistoryBanner = memo(function HistoryBanner() {
   const { t, month } = useFormat();
   const styles = useStyles();
   const { history, panels } = useStores();
@@ -54,7 +55,7 @@ export function HistoryBanner() {
       )}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   banner: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,14 +15,14 @@ import { useViewAnswer } from '../ViewAnswer';
 import { seeThrough } from './BarColumn';
 
 /** `withNotes` adds the messages that wait to be dismissed. */
-export function MapMessages({ withNotes }: { withNotes: boolean }) {
+export const MapMessages = memo(function MapMessages({ withNotes }: { withNotes: boolean }) {
   return (
     <Column gap="sm" style={seeThrough}>
       <AboutView />
       {withNotes && <Note />}
     </Column>
   );
-}
+});
 
 function AboutView() {
   const { t } = useFormat();

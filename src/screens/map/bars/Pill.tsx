@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glass } from '@/components/ui/Glass';
@@ -13,7 +14,7 @@ interface Props {
   testID?: string;
 }
 
-export function Pill({ lead, detail, busy, testID }: Props) {
+export const Pill = memo(function Pill({ lead, detail, busy, testID }: Props) {
   return (
     <Glass radius={RADIUS.sheet} style={styles.pill}>
       {busy && (
@@ -29,7 +30,7 @@ export function Pill({ lead, detail, busy, testID }: Props) {
       </Text>
     </Glass>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

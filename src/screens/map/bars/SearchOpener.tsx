@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
@@ -14,7 +15,7 @@ import type { PanelOf } from '@/models/panels';
 
 import { useStepBack } from '../sheets/useStepBack';
 
-export function SearchOpener() {
+export const SearchOpener = memo(function SearchOpener() {
   const { t } = useFormat();
   const { startSearch } = useAppNavigation();
   return (
@@ -27,10 +28,10 @@ export function SearchOpener() {
       </Touchable>
     </Glass>
   );
-}
+});
 
 /** Stands where the search field does while a place's report is open. */
-export function PlaceField({ panel }: { panel: PanelOf<'place'> }) {
+export const PlaceField = memo(function PlaceField({ panel }: { panel: PanelOf<'place'> }) {
   const { t } = useFormat();
   const { panels } = useStores();
   const { startSearch, resumeSearch } = useAppNavigation();
@@ -54,7 +55,7 @@ export function PlaceField({ panel }: { panel: PanelOf<'place'> }) {
       />
     </Glass>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { flexDirection: 'row', paddingHorizontal: SPACE.xxs },

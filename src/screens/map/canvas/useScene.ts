@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { MAX_MARKERS } from '@/constants/limits';
 import { usePeriod, useSelection } from '@/hooks/useFireData';
@@ -17,38 +17,46 @@ import { useCanadaLayers } from './useCanadaLayers';
 const DATA_BUDGET = MAX_MARKERS - MAX_PINS;
 const HOTSPOT_RESERVE = 26;
 
-export function useScene(impersonal: boolean): Scene {
-  const view = useCamera((camera) => camera.viewport);
+export function useScene(hidesUserOverlays: boolean): Scene {
   const period = usePeriod();
-  const selection = useSelection(period);
-  const { count } = useViewAnswer();
+  // Deferred, so that sheets and bars paint before up to 250 markers are rebuilt.
+  const view = useDeferredValue(useCamera((camera) => camera.viewport));
+  const selection = useDeferredValue(useSelection(period));
+  const count = useDeferredValue(useViewAnswer().count);
   const { hotspots, perimeters } = useCanadaLayers();
-  const olderBefore = useDevice(({ now }) => olderBeforeOf(period, now));
+  const olderBefore = useDeferredValue(useDevice(({ now }) => olderBeforeOf(period, now)));
   const stack = usePanels((panels) => panels.stack);
   const fix = useLocate((locate) => locate.fix);
 
-  const [layDetections] = useState(createDetectionLayer);
-  const [keepUnchanged] = useState(createMarkerKeeper);
-  const layHotspots = useMemo(() => createHotspotLayer(hotspots), [hotspots]);
-  const outline = useMemo(() => createOutliner(perimeters), [perimeters]);
+  const [buildDetectionMarkers] = useState(createDetectionLayer);
+  const [reuseUnchangedMarkers] = useState(createMarkerKeeper);
+  const buildHotspotMarkers = useMemo(() => createHotspotLayer(hotspots), [hotspots]);
+  const buildPolygons = useMemo(() => createOutliner(perimeters), [perimeters]);
   const budget = DATA_BUDGET - Math.min(hotspots.length, HOTSPOT_RESERVE);
 
-  const data = useMemo(() => {
+  const dataMarkers = useMemo(() => {
     if (!view) return [];
-    const detections = layDetections({ selection, view, count, olderBefore, budget });
-    const diamonds = layHotspots(view, detections, DATA_BUDGET - detections.length);
-    // Later markers lie on top: a diamond may touch a cluster, but never hides a single detection.
-    const ofKind = (wanted: string) => detections.filter(({ kind }) => kind === wanted);
-    return [...ofKind('cluster'), ...diamonds, ...ofKind('point')];
-  }, [layDetections, layHotspots, selection, view, count, olderBefore, budget]);
-  const polygons = useMemo(() => (view ? outline(view) : []), [outline, view]);
+    const detectionMarkers = buildDetectionMarkers({ selection, view, count, olderBefore, budget });
+    const hotspotMarkers = buildHotspotMarkers(
+      view,
+      detectionMarkers,
+      DATA_BUDGET - detectionMarkers.length,
+    );
+    // In z-order: a hotspot may overlap a cluster, but never a single detection.
+    return [
+      ...detectionMarkers.filter(({ kind }) => kind === 'cluster'),
+      ...hotspotMarkers,
+      ...detectionMarkers.filter(({ kind }) => kind === 'point'),
+    ];
+  }, [buildDetectionMarkers, buildHotspotMarkers, selection, view, count, olderBefore, budget]);
+  const polygons = useMemo(() => (view ? buildPolygons(view) : []), [buildPolygons, view]);
   const { pins, circles } = useMemo(
-    () => (impersonal ? overlaysOf([], null) : overlaysOf(stack, fix)),
-    [impersonal, stack, fix],
+    () => (hidesUserOverlays ? overlaysOf([], null) : overlaysOf(stack, fix)),
+    [hidesUserOverlays, stack, fix],
   );
 
   return useMemo(
-    () => ({ markers: keepUnchanged([...data, ...pins]), polygons, circles }),
-    [keepUnchanged, data, pins, polygons, circles],
+    () => ({ markers: reuseUnchangedMarkers([...dataMarkers, ...pins]), polygons, circles }),
+    [reuseUnchangedMarkers, dataMarkers, pins, polygons, circles],
   );
 }

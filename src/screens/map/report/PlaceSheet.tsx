@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 
 import { PlaceDialog } from '@/components/places/PlaceDialog';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +26,7 @@ export function PlaceSheet({ place, radiusKm }: { place: Place; radiusKm: Radius
   const [editing, setEditing] = useState(false);
   const ring = useMemo(() => ({ lat: place.lat, lon: place.lon, radiusKm }), [place, radiusKm]);
   useFraming(boxOfRing(ring), MAX_ZOOM);
-  useLookAt(saved);
+  useMarkPassesSeen(saved);
 
   const subtitle =
     place.kind === 'coordinates' ? describePosition(place, format) : describePlace(place, format);
@@ -55,15 +55,16 @@ export function PlaceSheet({ place, radiusKm }: { place: Place; radiusKm: Radius
   );
 }
 
-/** Whatever is in a saved ring while its live report is on screen stops being new. */
-function useLookAt(saved: SavedPlace | undefined): void {
+/** Marks a saved place's detections as seen while its live report is on the focused screen. */
+function useMarkPassesSeen(savedPlace: SavedPlace | undefined): void {
   const { places } = useStores();
-  const everything = useSelection(LIVE, NO_FILTERS);
+  const unfilteredSelection = useSelection(LIVE, NO_FILTERS);
   const isLive = useSettings(({ viewMode }) => viewMode.mode === 'live');
-  const isLooking = useIsFocused() && isLive;
-  useEffect(() => {
-    if (!saved || !isLooking) return;
-    const seenPasses = passesIn(everything, saved, saved.seenPasses);
-    if (seenPasses !== saved.seenPasses) void places.markSeen(saved.id, seenPasses);
-  }, [places, saved, isLooking, everything]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!savedPlace || !isLive) return;
+      const seenPasses = passesIn(unfilteredSelection, savedPlace, savedPlace.seenPasses);
+      if (seenPasses !== savedPlace.seenPasses) void places.markSeen(savedPlace.id, seenPasses);
+    }, [places, savedPlace, isLive, unfilteredSelection]),
+  );
 }

@@ -20,12 +20,12 @@ import { FireSheet } from '../list/FireSheet';
 import { LocateSheet } from '../report/LocateSheet';
 import { PlaceSheet } from '../report/PlaceSheet';
 
-interface Props {
-  room: SheetRoom & { listHeight: number };
+interface Props extends SheetRoom {
+  listHeight: number;
   onHeight(height: number): void;
 }
 
-export function PanelHost({ room: { listHeight, ...room }, onHeight }: Props) {
+export const PanelHost = memo(function PanelHost({ listHeight, onHeight, ...bounds }: Props) {
   const { panels } = useStores();
   const stack = usePanels((state) => state.stack);
   const stepBack = useStepBack();
@@ -43,7 +43,7 @@ export function PanelHost({ room: { listHeight, ...room }, onHeight }: Props) {
 
   if (!isOpen) return null;
   return (
-    <Sheet room={room} onHeight={onHeight} onSwipeDown={() => panels.record({ type: 'closed' })}>
+    <Sheet room={bounds} onHeight={onHeight} onSwipeDown={() => panels.record({ type: 'closed' })}>
       <ListHeightContext value={listHeight}>
         {stack.map((panel) => (
           // Sheets beneath stay mounted, so that their lists keep their place.
@@ -60,7 +60,7 @@ export function PanelHost({ room: { listHeight, ...room }, onHeight }: Props) {
       </ListHeightContext>
     </Sheet>
   );
-}
+});
 
 const PanelContent = memo(function PanelContent({ panel }: { panel: Panel }) {
   switch (panel.kind) {

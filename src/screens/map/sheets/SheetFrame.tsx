@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useDeferredValue } from 'react';
 import { type FlatListProps, View } from 'react-native';
 import { FlatList, ScrollView } from 'react-native-actions-sheet';
 
@@ -98,6 +98,8 @@ export function ListSheetFrame<Item>({
   ...heading
 }: ListProps<Item>) {
   const styles = useStyles();
+  // The header paints first, and the rows mount in a background render.
+  const isMounted = useDeferredValue(true, false);
   return (
     <View
       role="dialog"
@@ -106,7 +108,7 @@ export function ListSheetFrame<Item>({
     >
       <Header {...heading} />
       <FlatList
-        data={data}
+        data={isMounted ? data : null}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
         initialNumToRender={4}
