@@ -26,8 +26,6 @@ interface CameraState {
   covered: Insets;
 }
 
-export type CameraStore = ReturnType<typeof createCameraStore>;
-
 export function createCameraStore(home: Box) {
   const covered = { top: 0, right: 0, bottom: 0, left: 0 };
   const store = createStore<CameraState>(() => ({
@@ -38,14 +36,15 @@ export function createCameraStore(home: Box) {
   }));
   /** Kept in view while sheets open and resize, until the user takes over. */
   let subject: Subject | null = { box: home };
+  let clippedHeight = 0;
 
-  function aim(): void {
+  function fitSubject(): void {
     const state = store.getState();
     const { size } = state;
     if (!subject || !size) return;
     const target = fitBox(subject.box, size, state.covered, subject.maxZoom);
     if (state.viewport && isSameCamera(target, state.viewport)) return;
-    store.setState({ target, viewport: viewportOf(target, size) });
+    store.setState({ target, viewport: viewportOf(target, size, clippedHeight) });
   }
 
   return {
@@ -53,7 +52,7 @@ export function createCameraStore(home: Box) {
 
     show(wanted: Subject): void {
       subject = wanted;
-      aim();
+      fitSubject();
     },
 
     moveTo({ lat, lon, zoom }: Camera): void {
@@ -62,7 +61,7 @@ export function createCameraStore(home: Box) {
       if (size)
         store.setState({
           target: { lat, lon, zoom },
-          viewport: viewportOf({ lat, lon, zoom }, size),
+          viewport: viewportOf({ lat, lon, zoom }, size, clippedHeight),
         });
     },
 
@@ -80,20 +79,26 @@ export function createCameraStore(home: Box) {
       subject = null;
     },
 
-    laidOut(size: Size, insets: Insets): void {
-      const before = store.getState();
-      if (!shallow(before.covered, insets)) store.setState({ covered: insets });
-      if (!shallow(before.size, size)) {
-        store.setState({ size, viewport: before.viewport && viewportOf(before.viewport, size) });
-      }
-      aim();
+    /** The lowest `hiddenHeight` points of the canvas are neither counted nor fetched. */
+    setLayout(size: Size, insets: Insets, hiddenHeight = 0): void {
+      const previous = store.getState();
+      const isResized = !shallow(previous.size, size);
+      const needsNewViewport = isResized || hiddenHeight !== clippedHeight;
+      clippedHeight = hiddenHeight;
+      if (!shallow(previous.covered, insets)) store.setState({ covered: insets });
+      if (isResized) store.setState({ size });
+      // This goes first, so that no intermediate viewport triggers a fetch.
+      fitSubject();
+      const { viewport } = store.getState();
+      if (needsNewViewport && viewport && viewport === previous.viewport)
+        store.setState({ viewport: viewportOf(viewport, size, clippedHeight) });
     },
 
     moved(camera: Camera): void {
       const { viewport, size } = store.getState();
       if (!viewport || !size || isSameCamera(camera, viewport)) return;
       subject = null;
-      store.setState({ viewport: viewportOf(camera, size) });
+      store.setState({ viewport: viewportOf(camera, size, clippedHeight) });
     },
   };
 }

@@ -61,7 +61,7 @@ export async function installApp({ at = START, region = 'CA', ...options } = {})
         const box = { west: over.lon, south: over.lat, east: over.lon, north: over.lat };
         app.camera.show({ box, maxZoom: 9 });
       }
-      app.camera.laidOut(SCREEN, UNCOVERED);
+      app.camera.setLayout(SCREEN, UNCOVERED);
       await app.wait();
       return app;
     },

@@ -28,14 +28,19 @@ export interface Viewport extends Camera, Size {
   box: Box;
 }
 
-export function viewportOf({ lat, lon, zoom }: Camera, { width, height }: Size): Viewport {
+/** `box` excludes the lowest `clippedHeight` points of the canvas. */
+export function viewportOf(
+  { lat, lon, zoom }: Camera,
+  { width, height }: Size,
+  clippedHeight = 0,
+): Viewport {
   const halfWidth = width / 2 / worldSize(zoom);
   const halfHeight = height / 2 / worldSize(zoom);
   const x = lonToX(wrapLongitude(lon));
   const y = latToY(lat);
   const box = {
     west: xToLon(x - halfWidth),
-    south: yToLat(y + halfHeight),
+    south: yToLat(y + halfHeight - clippedHeight / worldSize(zoom)),
     east: xToLon(x + halfWidth),
     north: yToLat(y - halfHeight),
   };

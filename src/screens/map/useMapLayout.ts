@@ -16,6 +16,8 @@ const MAP_SHARE = 0.2;
 /** A sheet that holds a list keeps one height, however long the list is. */
 const LIST_SHARE = 0.58;
 
+/** These use `useKeepCentreVisible`, which slides unrelated regions under the sheet. */
+const RECENTRING_SHEETS = new Set<Panel['kind']>(['history', 'layers']);
 const FULL_HEIGHT_SHEETS = new Set<Panel['kind']>(['filters', 'status']);
 
 /** Where the floating bars stand. With `toolsCovered`, a sheet has taken the toolbar's place. */
@@ -33,6 +35,9 @@ export function useMapLayout() {
   const { camera } = useStores();
   const safe = useScreenInsets();
   const sheetKind = usePanels(({ stack }) => topOf(stack)?.kind);
+  const isRecentred = usePanels(({ stack }) =>
+    stack.some(({ kind }) => RECENTRING_SHEETS.has(kind)),
+  );
   const sheetOpen = sheetKind !== undefined;
   const [{ width, height }, setScreen] = useState({ width: 0, height: 0 });
   const [topBar, setTopBar] = useState<number | null>(null);
@@ -67,10 +72,11 @@ export function useMapLayout() {
     ? { left: safe.left, right: width - dockedBarsRight }
     : { left, right };
 
+  const hiddenHeight = isRecentred && sheetWidth === width ? floor : 0;
   const isMeasured = width > 0 && topBar !== null && bottomBar > 0;
   useLayoutEffect(() => {
-    if (isMeasured) camera.laidOut({ width, height }, { top, right, bottom, left });
-  }, [camera, isMeasured, width, height, top, right, bottom, left]);
+    if (isMeasured) camera.setLayout({ width, height }, { top, right, bottom, left }, hiddenHeight);
+  }, [camera, isMeasured, width, height, top, right, bottom, left, hiddenHeight]);
 
   const measure = useMemo(
     () => ({

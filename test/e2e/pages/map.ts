@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getDialog, getTab, getVisible } from './locators';
+import { getBounds, getButton, getDialog, getTab, getVisible } from './locators';
 import type { TileStyle } from '../../../dev/map/tiles';
 import type { Device } from '../support/device';
 import { formatCount } from '../support/format';
@@ -11,6 +11,8 @@ import {
   projectToScreen,
   type Viewport,
 } from '../support/geometry';
+
+const SHEET_HANDLE_HEIGHT = 16;
 
 export function createMapScreen(page: Page, device: Device) {
   const canvas = page.getByTestId('map');
@@ -63,7 +65,14 @@ export function createMapScreen(page: Page, device: Device) {
     async expectCount<Item extends Position>(detections: Item[]) {
       let visibleDetections: Item[] = [];
       await expect(async () => {
-        visibleDetections = filterByViewport(detections, await getViewport());
+        const viewport = await getViewport();
+        const historySheet = getDialog(page, 'History');
+        const maxY = (await historySheet.isVisible())
+          ? (await getBounds(historySheet)).top - SHEET_HANDLE_HEIGHT
+          : Infinity;
+        visibleDetections = filterByViewport(detections, viewport).filter(
+          (detection) => projectToScreen(viewport, detection).y <= maxY,
+        );
         expect(visibleDetections.length, 'expected detections in view').toBeGreaterThan(0);
         expect(await count.innerText()).toBe(formatCount(visibleDetections));
       }).toPass();
