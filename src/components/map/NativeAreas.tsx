@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle, Polygon } from 'react-native-maps';
 
 import type { ColorScheme } from '@/constants/theme';
-import type { SceneCircle, ScenePolygon } from '@/models/map/scene';
+import type { Scene, SceneCircle, ScenePolygon } from '@/models/map/scene';
 
 import { toLatLng } from './latLng';
 import { circleLook, PERIMETER_LOOK } from './sceneLook';
@@ -12,7 +12,7 @@ interface PolygonProps {
   onPress(polygon: ScenePolygon): void;
 }
 
-export const NativePolygon = memo(function NativePolygon({ polygon, onPress }: PolygonProps) {
+const NativePolygon = memo(function NativePolygon({ polygon, onPress }: PolygonProps) {
   return (
     <Polygon
       testID="perimeter"
@@ -30,7 +30,7 @@ interface CircleProps {
   scheme: ColorScheme;
 }
 
-export const NativeCircle = memo(function NativeCircle({ circle, scheme }: CircleProps) {
+const NativeCircle = memo(function NativeCircle({ circle, scheme }: CircleProps) {
   return (
     <Circle
       testID={`circle-${circle.kind}`}
@@ -40,3 +40,27 @@ export const NativeCircle = memo(function NativeCircle({ circle, scheme }: Circl
     />
   );
 });
+
+// When Android reattaches the map it restores each overlay's initial options, so keys include the
+// geometry and a change remounts the overlay.
+const getPolygonKey = ({ key, perimeterId, outline, holes }: ScenePolygon) =>
+  [key, perimeterId, outline.length, holes.length].join();
+const getCircleKey = ({ key, lat, lon, radiusKm }: SceneCircle, scheme: ColorScheme) =>
+  [key, lat, lon, radiusKm, scheme].join();
+
+export function renderAreas(
+  scene: Scene,
+  scheme: ColorScheme,
+  onPolygonPress: PolygonProps['onPress'],
+) {
+  // Sorted because Google Maps on iOS loses the path of a polygon that React reorders.
+  const polygons = [...scene.polygons].sort((a, b) => (a.key < b.key ? -1 : 1));
+  return [
+    ...polygons.map((polygon) => (
+      <NativePolygon key={getPolygonKey(polygon)} polygon={polygon} onPress={onPolygonPress} />
+    )),
+    ...scene.circles.map((circle) => (
+      <NativeCircle key={getCircleKey(circle, scheme)} circle={circle} scheme={scheme} />
+    )),
+  ];
+}

@@ -158,18 +158,34 @@ describe.each(Platform.OS === 'ios' ? ['Apple', 'Google'] : ['Google'])('on %s',
   test('draws the scene north up', async () => {
     await open();
     expect(mapView().props).toMatchObject({ rotateEnabled: false, pitchEnabled: false });
-    expect(screen.getByLabelText('A point').props).toMatchObject({
-      [google && Platform.OS === 'ios' ? 'icon' : 'image']: expect.anything(),
+    expect(screen.getByTestId('marker-point').props).toMatchObject({
+      accessibilityLabel: 'A point',
       anchor: { x: 0.5, y: 0.5 },
-      tracksViewChanges: false,
     });
-    expect(screen.getByLabelText('A cluster')).toHaveTextContent('12');
-    expect(screen.getByLabelText('A user').props.coordinate.longitude).toBe(-179);
+    expect(screen.getByTestId('marker-cluster')).toHaveTextContent('12');
+    expect(screen.getByTestId('marker-user').props.coordinate.longitude).toBe(-179);
     expect(screen.getByTestId('perimeter').props.holes[0][2]).toEqual({
       latitude: 51,
       longitude: -119,
     });
     expect(screen.getByTestId('circle-ring').props.radius).toBe(25_000);
+  });
+
+  test.each(['marker-point', 'marker-user'])(
+    'renders %s as a view on iOS and an image on Android',
+    async (testId) => {
+      await open();
+      const { props, children } = screen.getByTestId(testId);
+      expect(children.length > 0).toBe(Platform.OS === 'ios');
+      expect(Boolean(props.image ?? props.icon)).toBe(Platform.OS === 'android');
+    },
+  );
+
+  test('remounts a circle whose geometry changes', async () => {
+    const { change } = await open();
+    const initialCircle = screen.getByTestId('circle-ring');
+    change({ scene: { ...SCENE, circles: [{ ...RING, radiusKm: 50 }] } });
+    expect(screen.getByTestId('circle-ring') === initialCircle).toBe(false);
   });
 
   test('follows the theme and the base map', async () => {
@@ -208,11 +224,12 @@ describe.each(Platform.OS === 'ios' ? ['Apple', 'Google'] : ['Google'])('on %s',
     expect(tracked()).toBe(true);
     act(() => jest.runOnlyPendingTimers());
     expect(tracked()).toBe(false);
+    commands.length = 0;
     change({ scene: { ...SCENE, markers: [{ ...CLUSTER, count: 13, text: '13' }] } });
     expect(tracked()).toBe(true);
     act(() => jest.runOnlyPendingTimers());
     expect(tracked()).toBe(false);
-    expect(commands.map(({ name }) => name)).toEqual(['redraw', 'redraw']);
+    expect(commands.map(({ name }) => name)).toEqual(['redraw']);
   });
 
   test('takes a snapshot of the whole canvas, as a file URI', async () => {

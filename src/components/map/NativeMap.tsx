@@ -13,7 +13,7 @@ import { toPosition } from './latLng';
 import type { MapCanvasProps } from './MapCanvas';
 import { overlayScheme } from './mapColors';
 import { isGoogleOnIos } from './mapKeys';
-import { NativeCircle, NativePolygon } from './NativeAreas';
+import { renderAreas } from './NativeAreas';
 import { NativeMarker, zIndexOf } from './NativeMarker';
 import { useNativeCamera } from './useNativeCamera';
 import { useSteadyHandler } from './useSteadyHandler';
@@ -69,12 +69,7 @@ export function NativeMap({ ref, ...props }: MapCanvasProps) {
       {...camera.viewProps}
       onLongPress={({ nativeEvent }) => props.onLongPress(toPosition(nativeEvent.coordinate))}
     >
-      {scene.polygons.map((polygon) => (
-        <NativePolygon key={polygon.key} polygon={polygon} onPress={pressPolygon} />
-      ))}
-      {scene.circles.map((circle) => (
-        <NativeCircle key={circle.key} circle={circle} scheme={scheme} />
-      ))}
+      {renderAreas(scene, scheme, pressPolygon)}
       {scene.markers.map((marker) => (
         <NativeMarker
           // Android reads a marker's z-index only when it creates it.

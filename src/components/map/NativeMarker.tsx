@@ -1,13 +1,14 @@
 import { memo } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { Marker } from 'react-native-maps';
 
-import type { ColorScheme } from '@/constants/theme';
+import { type ColorScheme, FONTS, SIZE } from '@/constants/theme';
 import type { DataMarker, SceneMarker } from '@/models/map/scene';
 
 import { toLatLng } from './latLng';
-import { isGoogleOnIos } from './mapKeys';
 import { PIN_IMAGES, POINT_IMAGES } from './markerImages';
-import { NativeCluster } from './NativeCluster';
+import { clusterPlate, clusterText, pinPlate, pointPlate } from './sceneLook';
+import { ViewMarker } from './ViewMarker';
 
 /** Google stands a marker on its bottom edge unless told otherwise. Apple centres it. */
 const CENTRE = { x: 0.5, y: 0.5 };
@@ -22,12 +23,6 @@ export function zIndexOf(marker: SceneMarker): number {
   return marker.kind === 'point' && marker.older ? 2 : 3;
 }
 
-/** Google on iOS wraps an `image` in a view that needs tracking. Only it reads `icon`. */
-const pictured = (asset: number) => ({
-  tracksViewChanges: false,
-  ...(isGoogleOnIos() ? { icon: asset } : { image: asset }),
-});
-
 interface Props {
   marker: SceneMarker;
   name: string;
@@ -36,21 +31,44 @@ interface Props {
 }
 
 export const NativeMarker = memo(function NativeMarker({ marker, name, scheme, onPress }: Props) {
-  const shared = {
+  const isPressable = marker.kind === 'point' || marker.kind === 'cluster';
+  const markerProps = {
     testID: `marker-${marker.kind}`,
     accessibilityLabel: name,
     coordinate: toLatLng(marker),
     anchor: CENTRE,
     zIndex: zIndexOf(marker),
+    ...(isPressable ? { onPress: () => onPress(marker) } : { tappable: false }),
   };
-  switch (marker.kind) {
-    case 'cluster':
-      return <NativeCluster {...shared} cluster={marker} onPress={() => onPress(marker)} />;
-    case 'point': {
-      const asset = POINT_IMAGES[marker.source][marker.older ? 'older' : 'newer'];
-      return <Marker {...shared} {...pictured(asset)} onPress={() => onPress(marker)} />;
-    }
-    default:
-      return <Marker {...shared} {...pictured(PIN_IMAGES[marker.kind][scheme])} tappable={false} />;
+
+  if (marker.kind === 'cluster') {
+    return (
+      <ViewMarker
+        {...markerProps}
+        shape={clusterPlate(marker)}
+        hitSize={SIZE.touch}
+        contentKey={marker.text}
+      >
+        <Text allowFontScaling={false} style={[styles.count, clusterText(marker)]}>
+          {marker.text}
+        </Text>
+      </ViewMarker>
+    );
   }
+
+  // On iOS the library loads marker images through RCTBridge, which React Native 0.86 lacks.
+  if (Platform.OS === 'ios') {
+    const shape = marker.kind === 'point' ? pointPlate(marker) : pinPlate(marker.kind, scheme);
+    return (
+      <ViewMarker {...markerProps} shape={shape} hitSize={isPressable ? SIZE.touch : shape.side} />
+    );
+  }
+
+  const image =
+    marker.kind === 'point'
+      ? POINT_IMAGES[marker.source][marker.older ? 'older' : 'newer']
+      : PIN_IMAGES[marker.kind][scheme];
+  return <Marker {...markerProps} image={image} tracksViewChanges={false} />;
 });
+
+const styles = StyleSheet.create({ count: { fontFamily: FONTS.bold, includeFontPadding: false } });

@@ -10,8 +10,8 @@ import { LIVE } from '@/models/fires/period';
 import { passesIn } from '@/models/places/passes';
 import type { PlaceDraft, SaveProblem } from '@/state/places';
 
-import { DeletePlaceDialog } from './DeletePlaceDialog';
 import { RadiusPicker } from './RadiusPicker';
+import { useDeleteDialogProps } from './useDeleteDialogProps';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Column } from '../ui/Stack';
@@ -27,6 +27,7 @@ interface Props {
 export function PlaceDialog({ place, onClose }: Props) {
   const { t } = useFormat();
   const { places } = useStores();
+  const getDeleteDialogProps = useDeleteDialogProps();
   const [saved] = useState(useSavedPlaceAt(place));
   const everything = useSelection(LIVE, NO_FILTERS);
   const [name, setName] = useState((saved ?? place).name);
@@ -41,10 +42,9 @@ export function PlaceDialog({ place, onClose }: Props) {
     else onClose();
   }
 
+  // Both branches return the same element type: iOS cannot present one modal while dismissing another.
   if (saved && deleting) {
-    return (
-      <DeletePlaceDialog place={saved} onCancel={() => setDeleting(false)} onDeleted={onClose} />
-    );
+    return <Dialog {...getDeleteDialogProps(saved, onClose)} onCancel={() => setDeleting(false)} />;
   }
   const limits = { letters: MAX_PLACE_NAME_LENGTH, places: MAX_SAVED_PLACES };
   return (

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { RADIUS, SIZE } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { onKey } from './onKey';
@@ -18,6 +19,18 @@ const STEPS_BY_ACTION: Record<string, number> = {
   End: Infinity,
 };
 
+/** Points that a touch must move before it counts as a drag. */
+const DRAG_THRESHOLD = 4;
+
+/** Page coordinates. */
+interface DragState {
+  trackX: number;
+  startX: number;
+  startY: number;
+  isActive: boolean;
+  thumb?: number;
+}
+
 interface Props<Values extends [number] | [number, number]> {
   min: number;
   max: number;
@@ -33,7 +46,8 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
   const { min, max, step, values, labels, onChange } = props;
   const styles = useStyles();
   const [travel, setTravel] = useState(0);
-  const dragRef = useRef<{ originX: number; thumb?: number }>({ originX: 0 });
+  const dragRef = useRef<DragState>({ trackX: 0, startX: 0, startY: 0, isActive: false });
+  const { t } = useFormat();
   const [low, high] = values.length === 1 ? [min, values[0]] : values;
   const offsetOf = (value: number) => ((value - min) / (max - min || 1)) * travel;
 
@@ -46,8 +60,8 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
       onChange(values.map((old, at) => (at === thumb ? value : old)) as Values);
   }
 
-  function updateDrag({ nativeEvent }: GestureResponderEvent): void {
-    const fraction = (nativeEvent.pageX - dragRef.current.originX) / travel;
+  function moveThumbToTouch({ nativeEvent }: GestureResponderEvent): void {
+    const fraction = (nativeEvent.pageX - dragRef.current.trackX) / travel;
     const value = min + Math.round((fraction * (max - min)) / step) * step;
     // Two thumbs on one value are told apart by the direction of the drag.
     if (dragRef.current.thumb === undefined && value === low && value === high) return;
@@ -55,12 +69,31 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
     setThumbValue(dragRef.current.thumb, value);
   }
 
-  function startDrag(event: GestureResponderEvent): boolean {
-    const { pageX, locationX } = event.nativeEvent;
-    dragRef.current = { originX: pageX - locationX + THUMB / 2 };
-    updateDrag(event);
+  function handleGrant({
+    nativeEvent: { pageX, pageY, locationX },
+  }: GestureResponderEvent): boolean {
+    dragRef.current = {
+      trackX: pageX - locationX + THUMB / 2,
+      startX: pageX,
+      startY: pageY,
+      isActive: false,
+    };
     // Keeps Android's scroll view from taking over the drag.
     return true;
+  }
+
+  /** A vertical drag belongs to the sheet, and changes no value. */
+  function handleMove(event: GestureResponderEvent): void {
+    const drag = dragRef.current;
+    const distanceX = Math.abs(event.nativeEvent.pageX - drag.startX);
+    const distanceY = Math.abs(event.nativeEvent.pageY - drag.startY);
+    drag.isActive ||= distanceX > Math.max(DRAG_THRESHOLD, distanceY);
+    if (drag.isActive) moveThumbToTouch(event);
+  }
+
+  function handleRelease(event: GestureResponderEvent): void {
+    const isTap = Math.abs(event.nativeEvent.pageY - dragRef.current.startY) <= DRAG_THRESHOLD;
+    if (dragRef.current.isActive || isTap) moveThumbToTouch(event);
   }
 
   return (
@@ -69,9 +102,9 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
       onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={startDrag}
-      onResponderMove={updateDrag}
-      onResponderRelease={updateDrag}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
+      onResponderRelease={handleRelease}
     >
       <View style={styles.track} />
       <View
@@ -92,12 +125,16 @@ export function Slider<Values extends [number] | [number, number]>(props: Props<
             key={thumb}
             accessible
             tabIndex={0}
-            role="slider"
+            // iOS maps no trait to role="slider".
+            accessibilityRole="adjustable"
             aria-label={labels[thumb]}
             aria-valuemin={min}
             aria-valuemax={max}
             aria-valuenow={value}
-            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+            accessibilityActions={[
+              { name: 'increment', label: t('common.increase') },
+              { name: 'decrement', label: t('common.decrease') },
+            ]}
             onAccessibilityAction={({ nativeEvent }) => applyAction(nativeEvent.actionName)}
             {...onKey(applyAction)}
             style={[styles.thumb, { left: offsetOf(value) }]}

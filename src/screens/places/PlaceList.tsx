@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { DeletePlaceDialog } from '@/components/places/DeletePlaceDialog';
 import { PlaceDialog } from '@/components/places/PlaceDialog';
+import { useDeleteDialogProps } from '@/components/places/useDeleteDialogProps';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { usePageScroll } from '@/components/ui/Page';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +22,7 @@ export function PlaceList() {
   const { refresh } = useStores();
   const refreshing = useRefresh((state) => state.refreshing);
   const statuses = usePlaceStatuses();
+  const getDeleteDialogProps = useDeleteDialogProps();
   const [editing, setEditing] = useState<SavedPlace | null>(null);
   const [deleting, setDeleting] = useState<SavedPlace | null>(null);
   const oldestCheck = Math.min(...statuses.map(({ coverage }) => coverage.checkedAt ?? Infinity));
@@ -58,10 +60,9 @@ export function PlaceList() {
       />
       {editing && <PlaceDialog place={editing} onClose={() => setEditing(null)} />}
       {deleting && (
-        <DeletePlaceDialog
-          place={deleting}
+        <Dialog
+          {...getDeleteDialogProps(deleting, () => setDeleting(null))}
           onCancel={() => setDeleting(null)}
-          onDeleted={() => setDeleting(null)}
         />
       )}
     </>
