@@ -23,7 +23,7 @@ function describeNotice(notice: Notice, { t, atTime, countdown }: Format): strin
   if (notice.kind !== 'updateFailed') return t(`notice.${notice.kind}`);
   if (notice.reason === 'quota') return t('gap.quota');
   return notice.dataFrom === null
-    ? t('notice.updateFailed')
+    ? t('notice.updateFailed', { reason: t(`gap.${notice.reason}`) })
     : t('notice.updateFailedSince', { time: atTime(notice.dataFrom) });
 }
 

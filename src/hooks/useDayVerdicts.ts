@@ -15,6 +15,8 @@ export function useDayVerdicts(
   cells: readonly Cell[],
   days: DayRange,
   counts: ReadonlyMap<Day, number>,
+  /** True while `counts` lag behind the loaded data. */
+  areCountsPending = false,
 ): DayVerdict[] {
   const cover = useFires((fires) => fires.cover);
   const feeds = useSettings(
@@ -22,7 +24,9 @@ export function useDayVerdicts(
   );
   return useMemo(
     () =>
-      daysIn(days).map((day) => {
+      daysIn(days).map((day): DayVerdict => {
+        const count = counts.get(day) ?? 0;
+        if (areCountsPending) return { day, verdict: { kind: 'loading', count }, settled: false };
         const coverage = cover({
           cells,
           period: { first: day, last: day },
@@ -31,10 +35,10 @@ export function useDayVerdicts(
         });
         return {
           day,
-          verdict: verdictOf(counts.get(day) ?? 0, coverage),
+          verdict: verdictOf(count, coverage),
           settled: !coverage.gap && !coverage.stale,
         };
       }),
-    [cover, cells, days, feeds, counts],
+    [cover, cells, days, feeds, counts, areCountsPending],
   );
 }

@@ -3,6 +3,7 @@ export const FAILURE_REASONS = [
   'quota',
   'badKey',
   'wrongClock',
+  'outage',
   'tooLarge',
   'timeout',
   'unreachable',

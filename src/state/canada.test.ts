@@ -55,3 +55,16 @@ test('nothing is sent for an app that was closed while it read the cache', async
   await app.wait(MINUTE);
   expect([app.sent(/./), jest.getTimerCount()]).toEqual([[], 0]);
 });
+
+test('cached perimeters are restored for a saved place in Canada, from any country', async () => {
+  const app = await openApp();
+  await app.places.save(JASPER);
+  app.settings.change({ countryCode: 'AUS' });
+  await app.wait();
+  app.sent();
+
+  await app.open();
+
+  expect(app.perimeters.getState().items).not.toEqual([]);
+  expect(app.sent(CWFIS)).toEqual([]);
+});

@@ -1,12 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
-import { PERIMETER_ACTIVE_DAYS } from '@/constants/limits';
+import { PERIMETER_ACTIVE_DAYS, STALE_AFTER } from '@/constants/limits';
 import { isHotspotList, isPerimeterList } from '@/models/canada/validate';
 import { findCountry } from '@/models/countries/countries';
-import { type Attempt, isDue, isOutdated, type Urgency } from '@/models/coverage/freshness';
+import {
+  type Attempt,
+  isDue,
+  isOutdated,
+  isYoungerThan,
+  type Urgency,
+} from '@/models/coverage/freshness';
 import { dayOf, startOf } from '@/models/days';
 import type { Box } from '@/models/geo/box';
 import type { Cell } from '@/models/geo/grid';
+import type { LayerReply } from '@/services/cwfis/canadaSource';
 import type { Cache } from '@/services/local/cache';
 import type { Services } from '@/services/services';
 
@@ -20,21 +27,29 @@ const CANADA_CELLS = new Set(findCountry('CAN')!.cells);
 export const touchesCanada = (cells: readonly Cell[]) =>
   cells.some((cell) => CANADA_CELLS.has(cell));
 
+export const isLayerStale = (fetchedAt: number | null, now: number) =>
+  fetchedAt !== null && !isYoungerThan(STALE_AFTER, fetchedAt, now);
+
 export interface LayerState<Item> {
   items: readonly Item[];
   fetchedAt: number | null;
+  /** Malformed features in the reply. It is not cached. */
+  skippedCount?: number;
   attempt?: Attempt;
 }
-
-export type CanadaLayers = ReturnType<typeof createCanadaLayers>;
 
 export function createCanadaLayers({ canada, clock }: Services, cache: Cache, device: DeviceStore) {
   function createLayer<Item>(
     name: string,
     isStoredList: (value: unknown) => value is Item[],
-    download: (signal: AbortSignal) => Promise<Item[]>,
+    download: (signal: AbortSignal) => Promise<LayerReply<Item>>,
   ) {
-    const empty: LayerState<Item> = { items: [], fetchedAt: null, attempt: undefined };
+    const empty: LayerState<Item> = {
+      items: [],
+      fetchedAt: null,
+      skippedCount: undefined,
+      attempt: undefined,
+    };
     const store = createStore(() => empty);
     const publishAttempt = () => store.setState({ attempt: job?.attempt });
     const requests = createRequests(clock, publishAttempt);
@@ -42,26 +57,28 @@ export function createCanadaLayers({ canada, clock }: Services, cache: Cache, de
     let restoring: Promise<void> | undefined;
     let untilCleared = new AbortController();
 
-    async function restore(signal: AbortSignal): Promise<void> {
+    async function readCache(signal: AbortSignal): Promise<void> {
       const { items, fetchedAt = null } = (await cache.readLayer(name)) ?? {};
       if (isStoredList(items) && !signal.aborted) store.setState({ items, fetchedAt });
     }
 
-    async function replace(signal: AbortSignal): Promise<void> {
+    const restoreFromCache = () => (restoring ??= readCache(untilCleared.signal));
+
+    async function fetchAndStore(signal: AbortSignal): Promise<void> {
       const fetchedAt = clock();
-      const items = await download(signal);
+      const { items, skippedCount } = await download(signal);
       if (signal.aborted) return;
-      store.setState({ items, fetchedAt });
+      store.setState({ items, fetchedAt, skippedCount });
       await cache.writeLayer(name, fetchedAt, items);
     }
 
     async function ensure(urgency: Urgency): Promise<Attempt[]> {
       const { signal } = untilCleared;
-      await (restoring ??= restore(signal));
+      await restoreFromCache();
       if (signal.aborted || !device.getState().online) return [];
       const isWanting = isOutdated(store.getState().fetchedAt ?? 0, urgency, clock());
       if (isDue(isWanting, job?.attempt, urgency, clock())) {
-        job = requests.start('live', name, replace);
+        job = requests.start('live', name, fetchAndStore);
         publishAttempt();
       }
       return requests.settled('live');
@@ -75,7 +92,7 @@ export function createCanadaLayers({ canada, clock }: Services, cache: Cache, de
       store.setState(empty);
     }
 
-    return { ...store, ensure, clear };
+    return { ...store, restoreFromCache, ensure, clear };
   }
 
   return {

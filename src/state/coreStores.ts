@@ -1,3 +1,4 @@
+import { withOutageCheck } from '@/services/firms/outageCheck';
 import { createCache } from '@/services/local/cache';
 import type { Services } from '@/services/services';
 
@@ -23,7 +24,7 @@ export async function openCoreStores(services: Services) {
   const settings = await openSettingsStore(services, notices);
   const device = createDeviceStore(services);
   const cache = createCache(services.sql, notices.reportStorage);
-  const firms = trustProvenKeys(services.firms, settings);
+  const firms = trustProvenKeys(withOutageCheck(services.firms, clock), settings);
   return {
     notices,
     settings,

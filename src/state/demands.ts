@@ -6,7 +6,7 @@ import { type Box, boxContains } from '@/models/geo/box';
 import { type Cell, cellAt, cellBox, cellsTouching } from '@/models/geo/grid';
 import type { Position } from '@/models/geo/position';
 import { exceedsBudget, periodOf } from '@/models/history/viewMode';
-import { cellsToFetchAround } from '@/models/places/ring';
+import { cellsOfRing, cellsToFetchAround } from '@/models/places/ring';
 
 import { touchesCanada } from './canada';
 import type { CoreStores } from './coreStores';
@@ -31,11 +31,17 @@ export function createDemands(stores: CoreStores, clock: () => number) {
     return report.kind === 'place' ? report.place : locate.getState().fix;
   }
 
-  /** The edges of a view that frames a ring must not tell where in its cell the centre lies. */
-  function cellsToFetchInView(): Cell[] {
-    const [box, centre] = [camera.getState().viewport?.box, ringCentre()];
-    const framesRing = box && centre && boxContains(box, centre);
-    return framesRing ? cellsTouching(fromAnywhereInCell(box, centre)) : viewCells();
+  /** The centre of the last report. The camera stays on it after its sheet closes. */
+  let framedCentre: Position | null = null;
+
+  /** Pads a view that contains `framedCentre`, so its cells do not reveal the position within a cell. */
+  function getViewCellsToFetch(): Cell[] {
+    const box = camera.getState().viewport?.box;
+    framedCentre = ringCentre() ?? framedCentre;
+    if (box && framedCentre && boxContains(box, framedCentre))
+      return cellsTouching(fromAnywhereInCell(box, framedCentre));
+    framedCentre = null;
+    return viewCells();
   }
 
   async function ring(urgency: Urgency): Promise<Attempt[]> {
@@ -49,7 +55,7 @@ export function createDemands(stores: CoreStores, clock: () => number) {
 
   async function view(urgency: Urgency): Promise<Attempt[]> {
     if (exceedsBudget(viewCells().length, period())) return [];
-    return fires.ensure(cellsToFetchInView(), period(), urgency);
+    return fires.ensure(getViewCellsToFetch(), period(), urgency);
   }
 
   /** The country, the saved rings and the live view go together, so that they share requests. */
@@ -58,7 +64,7 @@ export function createDemands(stores: CoreStores, clock: () => number) {
     const cells = new Set([
       ...settings.getState().country.cells,
       ...rings,
-      ...(period() === LIVE ? cellsToFetchInView() : []),
+      ...(period() === LIVE ? getViewCellsToFetch() : []),
     ]);
     // A live view asks for itself too: without a key, open sea is fetched only when it is alone.
     const fetching = [ring(urgency), fires.ensure([...cells], LIVE, urgency), view(urgency)];
@@ -68,7 +74,10 @@ export function createDemands(stores: CoreStores, clock: () => number) {
 
   async function canada(urgency: Urgency): Promise<Attempt[]> {
     const { country, canadaHotspots, canadaPerimeters } = settings.getState();
-    if (country.code !== 'CAN' && !touchesCanada(viewCells())) return [];
+    // Saved places report cached perimeters even when the layer is not fetched.
+    if (touchesCanada(places.getState().saved.flatMap(cellsOfRing)))
+      void perimeters.restoreFromCache();
+    if (country.code !== 'CAN' && !touchesCanada(getViewCellsToFetch())) return [];
     const fetching = [
       canadaHotspots ? hotspots.ensure(urgency) : [],
       canadaPerimeters ? perimeters.ensure(urgency) : [],

@@ -8,8 +8,6 @@ import type { SettingsStore } from './settings';
 
 const PLAY_STEP_MS = 600;
 
-export type HistoryStore = ReturnType<typeof createHistoryStore>;
-
 /** Changes the saved view mode, and plays its days one by one without changing it. */
 export function createHistoryStore(settings: SettingsStore, clock: () => number) {
   const store = createStore<{ playingDay: Day | null }>(() => ({ playingDay: null }));

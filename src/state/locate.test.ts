@@ -101,7 +101,7 @@ test('requests are the same from anywhere in a cell, retries included', async ()
     app.sent();
     const frame = (radiusKm) => app.camera.show({ box: boxOfRing({ lat, lon, radiusKm }) });
     await tapLocate();
-    app.camera.laidOut({ width: 390, height: 844 }, { top: 110, right: 0, bottom: 520, left: 0 });
+    app.camera.setLayout({ width: 390, height: 844 }, { top: 110, right: 0, bottom: 520, left: 0 });
     await app.wait(SECOND);
     app.fail({ kind: 'error' });
     app.location.moveTo({ lat, lon });
@@ -118,4 +118,23 @@ test('requests are the same from anywhere in a cell, retries included', async ()
   expect(fromMiddle).not.toEqual([]);
   for (const lat of [60.001, 64.999])
     for (const lon of [25.001, 29.999]) expect(await requestsFrom(lat, lon)).toEqual(fromMiddle);
+});
+
+test('Refresh after closing the sheet does not reveal the position within its cell', async () => {
+  async function getRefreshRequests(position) {
+    app = await openApp({ region: 'CH' });
+    app.location.moveTo(position);
+    await tapLocate();
+    app.camera.show({ box: boxOfRing({ ...position, radiusKm: 10 }) });
+    await app.wait();
+    app.panels.record({ type: 'closed' });
+    app.sent();
+    await app.tapRefresh();
+    return app.sent(/./);
+  }
+
+  // The cell north of this one touches Canada, so CWFIS requests are compared too.
+  const fromCentre = await getRefreshRequests({ lat: 37.5, lon: -82.5 });
+  expect(fromCentre).not.toEqual([]);
+  expect(await getRefreshRequests({ lat: 39.99, lon: -80.01 })).toEqual(fromCentre);
 });

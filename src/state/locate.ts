@@ -16,8 +16,6 @@ export interface LocateState {
 
 const OFF: LocateState = { status: 'off', fix: null, approximate: false };
 
-export type LocateStore = ReturnType<typeof createLocateStore>;
-
 /** The user's position lives here and nowhere else: it is never stored or sent. */
 export function createLocateStore(location: LocationService, device: DeviceStore) {
   const store = createStore(() => OFF);

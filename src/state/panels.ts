@@ -8,8 +8,6 @@ interface PanelState {
   listed: boolean;
 }
 
-export type PanelStore = ReturnType<typeof createPanelStore>;
-
 export function createPanelStore() {
   const store = createStore<PanelState>(() => ({ stack: [], listed: false }));
   return {

@@ -19,8 +19,6 @@ interface PlacesState {
   recent: readonly Place[];
 }
 
-export type PlacesStore = ReturnType<typeof createPlacesStore>;
-
 /** Shows a change only once it is stored, so that what is listed is what a restart will find. */
 export function createPlacesStore({ sql, newId, clock }: Services, notices: NoticeStore) {
   const book = createPlaceBook(sql);

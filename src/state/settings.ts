@@ -15,7 +15,7 @@ export type SettingsStore = Awaited<ReturnType<typeof openSettingsStore>>;
 export async function openSettingsStore(services: Services, notices: NoticeStore) {
   const { locale, builtInMapKey, clock } = services;
   const file = createSettingsFile(services.keyValue);
-  const report = (error: unknown) => notices.reportStorage(troubleOf(error));
+  const reportStorageError = (error: unknown) => notices.reportStorage(troubleOf(error));
 
   /** Adds what the choices come to on this device. */
   const resolve = (settings: Settings) => ({
@@ -26,7 +26,7 @@ export async function openSettingsStore(services: Services, notices: NoticeStore
     mapKey: settings.ownMapKey ?? builtInMapKey,
   });
 
-  const stored = (await file.read().catch(report)) ?? DEFAULT_SETTINGS;
+  const stored = (await file.read().catch(reportStorageError)) ?? DEFAULT_SETTINGS;
   const store = createStore(() =>
     resolve({ ...stored, viewMode: validAt(stored.viewMode, clock()) }),
   );
@@ -35,7 +35,10 @@ export async function openSettingsStore(services: Services, notices: NoticeStore
     ...store,
     /** Takes effect at once, and is saved. */
     change(changes: Partial<Settings>): void {
-      file.write(changes).catch(report);
+      file.write(changes).catch((error: unknown) => {
+        reportStorageError(error);
+        if (troubleOf(error) === 'unavailable') notices.tell({ kind: 'saveFailed' });
+      });
       store.setState((settings) => resolve({ ...settings, ...changes }));
     },
   };

@@ -55,7 +55,7 @@ test.describe('with February loaded', () => {
   test('a place report answers for that month until History is closed', async ({ app }) => {
     await app.search.openReport(JASPER);
     await expect(app.report.summary).toContainText(
-      /20 detections.*For Feb 1 – Feb 28 \(UTC\), not today/,
+      /20 detections.*For Feb 1 – Feb 28 \(UTC\), from History/,
     );
 
     await app.history.returnToLive();

@@ -118,6 +118,16 @@ describe('with a full disk', () => {
     expect(getSavedNames(app)).toEqual(expectedNames);
   });
 
+  test('a setting that cannot be stored raises a notice', async () => {
+    const app = await openPopulatedApp();
+    app.disk.setFull(true);
+
+    app.settings.change({ language: 'fr' });
+    await app.wait();
+
+    expect(app.notice()).toEqual({ kind: 'saveFailed' });
+  });
+
   test('an unsaved setting is stored with the next change', async () => {
     const app = await openPopulatedApp();
     app.disk.setFull(true);

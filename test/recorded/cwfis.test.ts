@@ -26,8 +26,8 @@ function serve(body) {
   const layers = { hotspotsLayer: 'hotspots', perimetersLayer: 'perimeters' };
   const client = createCwfisClient({ http, url: 'https://cwfis.test/ows', ...layers });
   return {
-    hotspots: () => client.hotspots(WORLD),
-    perimeters: () => client.perimeters(WORLD, 0),
+    hotspots: async () => (await client.hotspots(WORLD)).items,
+    perimeters: async () => (await client.perimeters(WORLD, 0)).items,
     requests,
   };
 }

@@ -11,9 +11,12 @@ import { describeDoubt, describePerimeter } from '../wording';
 
 function describeStatus({ place, verdict, summary, beyond }: PlaceStatus, format: Format): string {
   const { t, offset, age, distance } = format;
-  if (summary.nearest && summary.newestAt) {
-    const nearest = offset(offsetBetween(place, summary.nearest.sighting));
-    return t('places.nearest', { offset: nearest, age: age(summary.newestAt) });
+  if (summary.nearest) {
+    const { sighting } = summary.nearest;
+    return t('places.nearest', {
+      offset: offset(offsetBetween(place, sighting)),
+      age: age(sighting.seenAt),
+    });
   }
   return dotted(
     describeDoubt(verdict, format) ?? t('places.noneWithin', { radius: distance(place.radiusKm) }),
@@ -36,6 +39,12 @@ export function SavedPlaceRow({ status, ...row }: Props) {
     earlier > 0 && t('ring.earlier', { count: earlier }),
     summary.count === 0 && hidden > 0 && t('ring.hidden', { count: hidden }),
   ];
+  const footnote = dotted(
+    coverage.checkedAt !== null &&
+      !coverage.stale &&
+      t('ring.checkedAt', { time: format.atTime(coverage.checkedAt) }),
+    summary.count > 0 && hidden > 0 && t('places.filteredOut', { count: hidden }),
+  );
 
   return (
     <ListRow
@@ -45,6 +54,7 @@ export function SavedPlaceRow({ status, ...row }: Props) {
       trailing={<VerdictBadge verdict={verdict} />}
       {...row}
     >
+      <Captions lines={[footnote]} color="muted" />
       <Captions lines={cautions} color="caution" />
       {summary.marked > 0 && (
         <Row>

@@ -20,14 +20,14 @@ const createFailedCell = (reason) => ({ job: { attempt: { state: 'failed', reaso
 const LOADING = { job: { attempt: { state: 'loading' } } };
 
 /** `cellStates` holds each feed's batch and job, indexed by cell. */
-function getCoverage(cellStates, period = LIVE) {
+function getCoverage(cellStates, period = LIVE, now = NOW) {
   const ledger = {
-    now: NOW,
+    now,
     batchesOf: (feed) => cellStates[feed].map(({ batch }) => batch),
     attemptsOf: (feed) => cellStates[feed].map(({ job }) => job),
     explain: (_slot, _cell, failure) => failure ?? 'unasked',
   };
-  const cells = [...cellStates.modis.keys()];
+  const cells = [...Object.values(cellStates)[0].keys()];
   return coverageOf(ledger, { cells, period, feeds: Object.keys(cellStates), maxAge: 12 * HOUR });
 }
 
@@ -93,6 +93,17 @@ test.each([
     { ...createAbsentCell(13), ...LOADING },
     { gap: 'loading' },
   ],
-])('a day with %s', (_, modis, snpp, expected) => {
-  expect(getCoverage({ modis: [modis], snpp: [snpp] }, THAT_DAY)).toMatchObject(expected);
+])('a day with %s', (_, noaa20, snpp, expected) => {
+  expect(getCoverage({ noaa20: [noaa20], snpp: [snpp] }, THAT_DAY)).toMatchObject(expected);
+});
+
+test('a day is not fully checked when every feed of one instrument is absent', () => {
+  const cellStates = { modis: [createFetchedCell(1)], noaa20: [createAbsentCell(1)] };
+  expect(getCoverage(cellStates, THAT_DAY)).toMatchObject({ gap: 'noData', touched: true });
+});
+
+test('a day fetched before its end is stale as soon as it ends', () => {
+  const cellStates = { modis: [{ batch: { fetchedAt: endOf(DAY) - HOUR, absent: false } }] };
+  expect(getCoverage(cellStates, THAT_DAY, endOf(DAY) - 1).stale).toBe(false);
+  expect(getCoverage(cellStates, THAT_DAY, endOf(DAY)).stale).toBe(true);
 });

@@ -1,9 +1,10 @@
 import { FAILURE_REASONS, type FailureReason } from '../failure';
 import { type Attempt, isYoungerThan } from './freshness';
 import { worthAFile } from './regions';
+import { endOf } from '../days';
 import { type Batch, isFinal } from '../fires/batch';
-import type { Feed } from '../fires/feeds';
-import { type Period, type Slot, slotsOf } from '../fires/period';
+import { type Feed, instrumentOf } from '../fires/feeds';
+import { LIVE, type Period, type Slot, slotsOf } from '../fires/period';
 import type { Cell } from '../geo/grid';
 
 /** Why something that nobody is fetching has not been checked, failures aside. */
@@ -61,10 +62,16 @@ export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Sco
   const batches = new Set<Batch>();
   let failure: FailureReason | null = null;
   let loading = false;
+  let hasAbsentBatch = false;
+  /** A day that has ended was last fetched while it was still in progress. */
+  let hasTruncatedDay = false;
   let [oldest, newest] = [Infinity, -Infinity];
 
-  function note(feed: Feed, slot: Slot, cell: Cell, batch?: Batch, attempt?: Attempt): void {
+  function recordCell(feed: Feed, slot: Slot, cell: Cell, batch?: Batch, attempt?: Attempt): void {
     const isSettled = batch && isFinal(batch, slot, ledger.now);
+    hasAbsentBatch ||= batch?.absent ?? false;
+    if (batch && slot !== LIVE)
+      hasTruncatedDay ||= batch.fetchedAt < endOf(slot) && ledger.now >= endOf(slot);
     if (batch && !isSettled)
       [oldest, newest] = [Math.min(oldest, batch.fetchedAt), Math.max(newest, batch.fetchedAt)];
     if (batch && !batch.absent) {
@@ -82,23 +89,32 @@ export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Sco
   }
 
   for (const slot of slotsOf(period)) {
-    const held = feeds.map((feed) => ledger.batchesOf(feed, slot));
+    const batchesByFeed = feeds.map((feed) => ledger.batchesOf(feed, slot));
     feeds.forEach((feed, index) => {
-      const [batchAt, tried] = [held[index]!, ledger.attemptsOf(feed, slot)];
-      // Neighbouring cells nearly always share their story, which needs noting only once.
+      const [batchAt, jobAt] = [batchesByFeed[index]!, ledger.attemptsOf(feed, slot)];
+      // Adjacent cells nearly always share their batch and job, which are recorded once.
       for (let at = 0, previous = -1; at < cells.length; at++) {
         const cell = cells[at]!;
         const batch = batchAt[cell];
-        const job = tried[cell];
-        if (at > 0 && (batch || job) && batch === batchAt[previous] && job === tried[previous])
+        const job = jobAt[cell];
+        if (at > 0 && (batch || job) && batch === batchAt[previous] && job === jobAt[previous])
           continue;
-        note(feed, slot, cell, batch, job?.attempt);
+        recordCell(feed, slot, cell, batch, job?.attempt);
         previous = cell;
       }
     });
-    // One satellite that did not fly leaves no gap. A day on which none did was not checked.
-    const isUnseen = (cell: Cell) => held.every((batchAt) => batchAt[cell]?.absent);
-    if (cells.some((cell) => held[0]?.[cell]?.absent && isUnseen(cell))) gaps.add('noData');
+    // One absent feed is no gap. An instrument whose feeds are all absent is.
+    for (const instrument of new Set(feeds.map(instrumentOf))) {
+      const instrumentBatches = batchesByFeed.filter(
+        (_, index) => instrumentOf(feeds[index]!) === instrument,
+      );
+      const isAbsent = (cell: Cell) => instrumentBatches.every((batchAt) => batchAt[cell]?.absent);
+      if (
+        hasAbsentBatch &&
+        cells.some((cell) => instrumentBatches[0]![cell]?.absent && isAbsent(cell))
+      )
+        gaps.add('noData');
+    }
   }
 
   const checkedAt = oldest === Infinity ? null : oldest;
@@ -108,7 +124,8 @@ export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Sco
     missingFeeds: feeds.filter((feed) => missing.has(feed)),
     checkedAt,
     stale:
-      checkedAt !== null && (newest > ledger.now || !isYoungerThan(maxAge, checkedAt, ledger.now)),
+      checkedAt !== null &&
+      (hasTruncatedDay || newest > ledger.now || !isYoungerThan(maxAge, checkedAt, ledger.now)),
     loading: loading || gaps.has('loading'),
     failure,
     batches: Array.from(batches),

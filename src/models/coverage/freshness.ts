@@ -44,6 +44,7 @@ export function isOutdated(fetchedAt: number, { maxAge }: Urgency, now: number):
 
 const LONGER_PAUSES: Partial<Record<FailureReason, number>> = {
   quota: QUOTA_PAUSE,
+  outage: HOUR,
   tooLarge: STALE_AFTER,
 };
 

@@ -6,7 +6,6 @@ export type Feed = (typeof FEEDS)[number];
 
 /** Suomi NPP no longer flies, so only History asks for it. */
 export const LIVE_FEEDS = ['modis', 'noaa20', 'noaa21'] as const;
-export type LiveFeed = (typeof LIVE_FEEDS)[number];
 
 export const FEED_NAMES: Record<Feed, string> = {
   modis: 'MODIS',

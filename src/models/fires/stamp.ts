@@ -7,7 +7,7 @@ export const SATELLITES = [null, 'Terra', 'Aqua', 'Suomi NPP', 'NOAA-20', 'NOAA-
 export type Satellite = NonNullable<(typeof SATELLITES)[number]>;
 
 /** The archive's `type` plus one. Live rows have none. */
-export const HEAT_SOURCES = [null, 'vegetation', 'volcano', 'fixed', 'offshore'] as const;
+const HEAT_SOURCES = [null, 'vegetation', 'volcano', 'fixed', 'offshore'] as const;
 export type HeatSource = NonNullable<(typeof HEAT_SOURCES)[number]>;
 
 export const CONFIDENCE_MASK = 0x7f;

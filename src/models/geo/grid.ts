@@ -5,8 +5,8 @@ import type { Position } from './position';
 export type Cell = number;
 
 export const CELL_DEGREES = 5;
-export const GRID_COLUMNS = 360 / CELL_DEGREES;
-export const GRID_ROWS = 180 / CELL_DEGREES;
+const GRID_COLUMNS = 360 / CELL_DEGREES;
+const GRID_ROWS = 180 / CELL_DEGREES;
 export const CELL_COUNT = GRID_COLUMNS * GRID_ROWS;
 
 export const columnOf = (cell: Cell) => cell % GRID_COLUMNS;

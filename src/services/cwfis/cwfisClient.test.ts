@@ -34,14 +34,24 @@ function connect(answer) {
   const queries = () => requests.map(({ url }) => Object.fromEntries(new URL(url).searchParams));
   return { client: createCwfisClient({ http, ...SETTINGS }), requests, queries };
 }
-const hotspotsIn = (features) => connect(() => collection(features)).client.hotspots(BOX);
-const perimetersIn = (features) => connect(() => collection(features)).client.perimeters(BOX, 0);
+const getItems = ({ items }) => items;
+const hotspotsIn = (features) =>
+  connect(() => collection(features))
+    .client.hotspots(BOX)
+    .then(getItems);
+const perimetersIn = (features) =>
+  connect(() => collection(features))
+    .client.perimeters(BOX, 0)
+    .then(getItems);
 
 describe('requests', () => {
   test('name the layer, the box and the date, and ask for degrees', async () => {
     const { client, requests, queries } = connect(() => collection([]));
-    expect(await client.hotspots(BOX)).toEqual([]);
-    expect(await client.perimeters(BOX, Date.UTC(2026, 6, 18))).toEqual([]);
+    expect(await client.hotspots(BOX)).toEqual({ items: [], skippedCount: 0 });
+    expect(await client.perimeters(BOX, Date.UTC(2026, 6, 18))).toEqual({
+      items: [],
+      skippedCount: 0,
+    });
     const always = {
       service: 'WFS',
       version: '2.0.0',
@@ -83,7 +93,7 @@ describe('requests', () => {
   test('page by the features that came, not by those that were kept', async () => {
     const pages = [[hotspot(1), hotspot(2, { agency: 'WA' })], [hotspot(3)]];
     const { client, queries } = connect(() => collection(pages.shift(), 3));
-    expect((await client.hotspots(BOX)).map(({ id }) => id)).toEqual(['spots.1', 'spots.3']);
+    expect((await client.hotspots(BOX)).items.map(({ id }) => id)).toEqual(['spots.1', 'spots.3']);
     expect(queries().map((query) => query.startIndex)).toEqual(['0', '2']);
   });
 
@@ -185,9 +195,16 @@ describe.each([
     await fc.assert(
       fc.asyncProperty(fc.oneof(cut, junk, fc.json(), fc.string()), async (body) => {
         const { client } = connect(() => body);
-        const answer = layer === 'hotspots' ? client.hotspots(BOX) : client.perimeters(BOX, 0);
+        const reply = layer === 'hotspots' ? client.hotspots(BOX) : client.perimeters(BOX, 0);
+        const answer = reply.then(getItems);
         await expect(answer).rejects.toThrow(ServiceFailure);
       }),
     );
   });
+});
+
+test('malformed features are counted, and foreign ones are not', async () => {
+  const features = [hotspot(1), hotspot(2, { lat: 'x' }), hotspot(3, { agency: 'WA' })];
+  const reply = await connect(() => collection(features)).client.hotspots(BOX);
+  expect(reply).toMatchObject({ items: [{ id: 'spots.1' }], skippedCount: 1 });
 });

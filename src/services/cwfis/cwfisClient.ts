@@ -22,7 +22,7 @@ interface Layer<Item> {
   /** How many features to read between chances for the screen to draw. */
   slice: number;
   read(feature: unknown): Item | null;
-  wanted(item: Item): boolean;
+  shouldInclude(item: Item): boolean;
 }
 
 /** The provinces, the territories and Parks Canada. The layer's `CA` is California. */
@@ -61,29 +61,33 @@ export function createCwfisClient(options: CwfisOptions): CanadaSource {
     },
     slice: 100,
     read: readHotspot,
-    wanted: ({ agency }) => agency !== null && CANADIAN_AGENCIES.has(agency),
+    shouldInclude: ({ agency }) => agency !== null && CANADIAN_AGENCIES.has(agency),
   };
 
   const perimeters: Layer<Perimeter> = {
     parameters: { typeNames: perimetersLayer, count: 500, sortBy: 'lastdate D,firstdate D,area D' },
     slice: 1,
     read: readPerimeter,
-    wanted: () => true,
+    shouldInclude: () => true,
   };
 
-  async function load<Item>(layer: Layer<Item>, filters: string[], signal?: AbortSignal) {
+  async function fetchLayer<Item>(layer: Layer<Item>, filters: string[], signal?: AbortSignal) {
     const byContent = new Map<string, Item>();
+    let skippedCount = 0;
 
     async function onFeatures(features: unknown[]) {
-      let malformed = 0;
+      let malformedCount = 0;
       for (let index = 0; index < features.length; index++) {
         if (index % layer.slice === 0) await breathe();
         const item = layer.read(features[index]);
-        if (!item) malformed++;
+        if (!item) malformedCount++;
         // Exact duplicates come under different ids.
-        else if (layer.wanted(item)) byContent.set(JSON.stringify({ ...item, id: null }), item);
+        else if (layer.shouldInclude(item))
+          byContent.set(JSON.stringify({ ...item, id: null }), item);
       }
-      if (malformed > 0 && malformed === features.length) throw new ServiceFailure('badReply');
+      if (malformedCount > 0 && malformedCount === features.length)
+        throw new ServiceFailure('badReply');
+      skippedCount += malformedCount;
     }
 
     for (const filter of filters) {
@@ -94,15 +98,15 @@ export function createCwfisClient(options: CwfisOptions): CanadaSource {
         onFeatures,
       });
     }
-    return [...byContent.values()];
+    return { items: [...byContent.values()], skippedCount };
   }
 
   return {
-    hotspots: (box, signal) => load(hotspots, boxFilters(box), signal),
+    hotspots: (box, signal) => fetchLayer(hotspots, boxFilters(box), signal),
     perimeters(box, activeSince, signal) {
       const since = new Date(activeSince).toISOString().replace(/\.\d+Z$/, 'Z');
       const filters = boxFilters(box).map((inBox) => `${inBox} AND lastdate >= '${since}'`);
-      return load(perimeters, filters, signal);
+      return fetchLayer(perimeters, filters, signal);
     },
   };
 }

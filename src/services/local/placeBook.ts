@@ -8,7 +8,7 @@ import { type Place, PLACE_KINDS } from '@/models/search/place';
 import { createDatabase, type SqlEngine } from './database';
 import { parseJson } from './json';
 
-export const PLACES_FILE = 'places.db';
+const PLACES_FILE = 'places.db';
 
 const MIGRATIONS = [
   `CREATE TABLE saved_places (
@@ -40,8 +40,6 @@ const recentPlace = z.object({
   country: z.optional(z.string()),
   countryAlpha2: z.optional(z.string()),
 });
-
-export type PlaceBook = ReturnType<typeof createPlaceBook>;
 
 /** The user's own places, in a file of their own that nothing done to the cache can touch. */
 export function createPlaceBook(engine: SqlEngine) {

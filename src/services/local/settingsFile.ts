@@ -14,8 +14,6 @@ const PREFIX = 'settings/';
 
 export const DEFAULT_SETTINGS = readSettings({});
 
-export type SettingsFile = ReturnType<typeof createSettingsFile>;
-
 /** Each setting is a JSON entry of its own, so that damage to one cannot reach the others. */
 export function createSettingsFile(storage: KeyValueStore) {
   const changed: Partial<Settings> = {};

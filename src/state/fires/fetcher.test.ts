@@ -33,8 +33,9 @@ describe('requests', () => {
     await app.wait();
     expect(app.standIns.requests).toHaveLength(4);
     await app.wait(10 * SECOND);
-    expect(app.standIns.requests).toHaveLength(9);
-    expect(new Set(app.sent()).size).toBe(9);
+    const detectionRequests = app.sent();
+    expect(detectionRequests).toHaveLength(9);
+    expect(new Set(detectionRequests).size).toBe(9);
   });
 
   test.each([

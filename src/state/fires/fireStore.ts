@@ -41,8 +41,6 @@ interface FireStoreOptions {
   device: DeviceStore;
 }
 
-export type FireStore = ReturnType<typeof createFireStore>;
-
 /** The one road for fire data: wanted cells and days, less what is covered, fetched and stored. */
 export function createFireStore({ firms, clock, cache, settings, device }: FireStoreOptions) {
   const filters = () => settings.getState().filters;

@@ -8,12 +8,21 @@ import { Touchable } from '@/components/ui/Touchable';
 import { STALE_AFTER } from '@/constants/limits';
 import { usePeriod, useViewCells } from '@/hooks/useFireData';
 import { type Format, useFormat } from '@/hooks/useFormat';
-import { useDevice, useFires, useSettings, useStores } from '@/hooks/useStores';
+import {
+  useDevice,
+  useFires,
+  useHotspots,
+  usePerimeters,
+  useSettings,
+  useStores,
+} from '@/hooks/useStores';
 import type { Coverage } from '@/models/coverage/coverage';
 import { enabledFeeds, feedsOf } from '@/models/fires/period';
+import { isLayerStale, touchesCanada } from '@/state/canada';
 
 import { seeThrough } from './BarColumn';
 import { Pill } from './Pill';
+import { useCanadaLayers } from '../canvas/useCanadaLayers';
 
 function describeUpdate({ checkedAt, loading, touched }: Coverage, { t, atTime }: Format): string {
   if (checkedAt !== null) return t('status.updated', { time: atTime(checkedAt) });
@@ -33,6 +42,19 @@ function useViewCoverage(): Coverage {
   }, [cover, cells, period, filters]);
 }
 
+/** True when a Canadian layer that is drawn in this view is stale. */
+function useHasStaleLayer(): boolean {
+  const now = useStores().services.clock();
+  const { hotspots, perimeters } = useCanadaLayers();
+  const hotspotsFetchedAt = useHotspots((layer) => layer.fetchedAt);
+  const perimetersFetchedAt = usePerimeters((layer) => layer.fetchedAt);
+  if (!touchesCanada(useViewCells())) return false;
+  return (
+    (hotspots.length > 0 && isLayerStale(hotspotsFetchedAt, now)) ||
+    (perimeters.length > 0 && isLayerStale(perimetersFetchedAt, now))
+  );
+}
+
 export const StatusPill = memo(function StatusPill() {
   const format = useFormat();
   const { t } = format;
@@ -40,6 +62,7 @@ export const StatusPill = memo(function StatusPill() {
   const country = useSettings((settings) => settings.country.names[settings.spokenLanguage]);
   const online = useDevice((device) => device.online);
   const coverage = useViewCoverage();
+  const hasStaleLayer = useHasStaleLayer();
   const update = describeUpdate(coverage, format);
 
   return (
@@ -54,7 +77,7 @@ export const StatusPill = memo(function StatusPill() {
           <Pill lead={country} detail={update} />
         </Announced>
       </Touchable>
-      {coverage.stale && (
+      {(coverage.stale || hasStaleLayer) && (
         <Announced role="status" message={t('status.stale')}>
           <Chip icon="clock-alert-outline" label={t('status.stale')} fill="modis" ink="onModis" />
         </Announced>

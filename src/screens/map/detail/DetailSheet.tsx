@@ -18,6 +18,7 @@ import { offsetBetween } from '@/models/geo/position';
 import { DEFAULT_RADIUS_KM } from '@/models/places/ring';
 
 import { type Fact, Facts } from './Facts';
+import { FixWarning } from '../report/FixWarning';
 import type { Shareable } from '../share/Shareable';
 import { ShareActions } from '../share/ShareActions';
 import { SheetFrame } from '../sheets/SheetFrame';
@@ -89,6 +90,7 @@ export function DetailSheet({
         </Row>
       </Card>
       <Facts facts={fromUser ? [...facts, fromUser] : facts} />
+      <FixWarning />
       {caveat}
       <ShareActions subject={subject}>
         <Button

@@ -21,7 +21,7 @@ const FIRE_ZOOM = 11;
 
 function useFire(seed: Sighting, period: Period) {
   const selection = useSelection(period);
-  return useSliced(useCallback(() => traceFire(selection, seed), [selection, seed])).result;
+  return useSliced(useCallback(() => traceFire(selection, seed), [selection, seed]));
 }
 
 const renderItem = ({ item }: { item: Sighting }) => <DetectionRow sighting={item} />;
@@ -33,8 +33,8 @@ export function FireSheet({ seed }: { seed: Sighting }) {
   const period = usePeriod();
   const recentDays = useRecentDays();
   const days = period === LIVE ? recentDays : period;
-  const fire = useFire(seed, period);
-  const overDays = useFire(seed, days);
+  const fire = useFire(seed, period).result;
+  const multiDayTrace = useFire(seed, days);
   const newestFirst = useMemo(
     () => [...(fire?.sightings ?? [])].sort((a, b) => b.seenAt - a.seenAt),
     [fire],
@@ -53,7 +53,14 @@ export function FireSheet({ seed }: { seed: Sighting }) {
       keyExtractor={idOf}
       renderItem={renderItem}
     >
-      {fire && <FireTimeline fire={overDays ?? fire} days={days} live={period === LIVE} />}
+      {fire && (
+        <FireTimeline
+          fire={multiDayTrace.result ?? fire}
+          days={days}
+          isLive={period === LIVE}
+          isTracing={!multiDayTrace.current}
+        />
+      )}
       {fire === undefined && <EmptyState icon="spinner" title={t('verdict.loading')} />}
       {fire === null && (
         <EmptyState

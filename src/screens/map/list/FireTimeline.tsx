@@ -15,7 +15,15 @@ import { RecentDays } from '../report/RecentDays';
 const CHART_HEIGHT = 40;
 const MOST_LABELLED_DAYS = 7;
 
-export function FireTimeline({ fire, days, live }: { fire: Fire; days: DayRange; live: boolean }) {
+interface Props {
+  fire: Fire;
+  days: DayRange;
+  isLive: boolean;
+  /** True while `fire` has not been traced through all the loaded days. */
+  isTracing: boolean;
+}
+
+export function FireTimeline({ fire, days, isLive, isTracing }: Props) {
   const format = useFormat();
   const { t } = format;
   const cells = useMemo(() => cellsTouching(boxOf(fire.sightings)), [fire]);
@@ -26,7 +34,7 @@ export function FireTimeline({ fire, days, live }: { fire: Fire; days: DayRange;
     );
     return byDay;
   }, [fire]);
-  const verdicts = useDayVerdicts(cells, days, counts);
+  const verdicts = useDayVerdicts(cells, days, counts, isTracing);
 
   // A start is known only if the day before it was checked too.
   const firstDay = dayOf(fire.firstSeenAt);
@@ -43,8 +51,13 @@ export function FireTimeline({ fire, days, live }: { fire: Fire; days: DayRange;
           { label: t('fire.lastSeen'), value: format.time(fire.lastSeenAt) },
         ]}
       />
-      {live ? (
-        <RecentDays cells={cells} cellsToFetch={cellsToFetchAround(fire)} counts={counts} />
+      {isLive ? (
+        <RecentDays
+          cells={cells}
+          cellsToFetch={cellsToFetchAround(fire)}
+          counts={counts}
+          areCountsPending={isTracing}
+        />
       ) : (
         <DayBars
           days={verdicts}

@@ -1,10 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { describePosition } from '@/components/wording';
-import { MINUTE } from '@/constants/time';
 import { useFormat } from '@/hooks/useFormat';
 import { useLinks } from '@/hooks/useLinks';
 import { useLocate, useStores } from '@/hooks/useStores';
@@ -13,12 +11,11 @@ import { MAX_ZOOM } from '@/models/map/camera';
 import { boxOfRing, type RadiusKm } from '@/models/places/ring';
 import type { Fix } from '@/services/device/location';
 
+import { FixWarning } from './FixWarning';
 import { RingReport } from './RingReport';
 import { SheetFrame } from '../sheets/SheetFrame';
 import { useFraming } from '../sheets/useFraming';
 
-const OLD_FIX = 2 * MINUTE;
-const ROUGH_FIX_M = 1000;
 /** The camera follows only once the user has moved this share of the radius. */
 const REFRAME_SHARE = 0.1;
 
@@ -64,9 +61,7 @@ function Surroundings({ fix, radiusKm }: { fix: Fix; radiusKm: RadiusKm }) {
   const format = useFormat();
   const { t } = format;
   const { locate, panels, settings } = useStores();
-  const { lat, lon, accuracyM, takenAt } = fix;
-  const isRough = useLocate(({ approximate }) => approximate) || (accuracyM ?? 0) > ROUGH_FIX_M;
-  const isOld = format.now - takenAt > OLD_FIX;
+  const { lat, lon } = fix;
   const ring = useMemo(() => ({ lat, lon, radiusKm }), [lat, lon, radiusKm]);
 
   const [framed, setFramed] = useState(ring);
@@ -87,19 +82,7 @@ function Surroundings({ fix, radiusKm }: { fix: Fix; radiusKm: RadiusKm }) {
       action={<Button tone="link" label={t('locate.stop')} onPress={stop} />}
       onRadius={(locateRadiusKm) => settings.change({ locateRadiusKm })}
     >
-      {(isOld || isRough) && (
-        <Callout
-          icon="crosshairs-question"
-          color="caution"
-          cautions={[
-            isOld && t('locate.oldFix', { age: format.age(takenAt) }),
-            isRough &&
-              t('locate.approximate', {
-                distance: format.distance(Math.max(ROUGH_FIX_M, accuracyM ?? 0) / 1000),
-              }),
-          ]}
-        />
-      )}
+      <FixWarning />
     </RingReport>
   );
 }

@@ -24,15 +24,16 @@ interface Props {
   cells: readonly Cell[];
   cellsToFetch: readonly Cell[];
   counts: ReadonlyMap<Day, number>;
+  areCountsPending?: boolean;
   caption?: string;
 }
 
 /** A bar for each of the last days, and a button that fetches those not yet loaded. */
-export function RecentDays({ cells, cellsToFetch, counts, caption }: Props) {
+export function RecentDays({ cells, cellsToFetch, counts, areCountsPending, caption }: Props) {
   const format = useFormat();
   const { fires } = useStores();
   const range = useRecentDays();
-  const days = useDayVerdicts(cells, range, counts);
+  const days = useDayVerdicts(cells, range, counts, areCountsPending);
   const [asked, setAsked] = useState(false);
   const verdicts = days.map(({ verdict }) => verdict);
   const obstacle =

@@ -12,11 +12,10 @@ import { usePeriod, useViewCells } from '@/hooks/useFireData';
 import { dotted, useFormat } from '@/hooks/useFormat';
 import { useFires, useHotspots, usePerimeters, useStores } from '@/hooks/useStores';
 import type { Coverage } from '@/models/coverage/coverage';
-import { isYoungerThan } from '@/models/coverage/freshness';
 import { statusOf } from '@/models/coverage/verdict';
 import { FEED_NAMES, instrumentOf } from '@/models/fires/feeds';
 import { feedsOf, LIVE } from '@/models/fires/period';
-import type { LayerState } from '@/state/canada';
+import { isLayerStale, type LayerState } from '@/state/canada';
 
 import { SheetFrame } from './SheetFrame';
 
@@ -31,17 +30,20 @@ const STATUS_LOOKS = {
 interface SourceState extends Omit<Coverage, 'missingFeeds'> {
   name: string;
   mark: MarkKind;
+  /** For a source that has no batches. */
+  skippedCount?: number;
 }
 
-function stateOfLayer({ fetchedAt, attempt }: LayerState<unknown>, now: number) {
+function getLayerState({ fetchedAt, attempt, skippedCount }: LayerState<unknown>, now: number) {
   return {
     touched: fetchedAt !== null,
     checkedAt: fetchedAt,
-    stale: fetchedAt !== null && !isYoungerThan(STALE_AFTER, fetchedAt, now),
+    stale: isLayerStale(fetchedAt, now),
     loading: attempt?.state === 'loading',
     failure: attempt?.state === 'failed' ? attempt.reason : null,
     gap: null,
     batches: [],
+    skippedCount,
   };
 }
 
@@ -54,7 +56,7 @@ export function StatusSheet() {
     {
       name: t('layers.canadaHotspots'),
       mark: 'hotspot',
-      ...stateOfLayer(
+      ...getLayerState(
         useHotspots((layer) => layer),
         now,
       ),
@@ -62,7 +64,7 @@ export function StatusSheet() {
     {
       name: t('layers.canadaPerimeters'),
       mark: 'perimeter',
-      ...stateOfLayer(
+      ...getLayerState(
         usePerimeters((layer) => layer),
         now,
       ),
@@ -104,13 +106,16 @@ function SourceRow({ source }: { source: SourceState }) {
   const { name, mark, checkedAt, failure, gap, batches } = source;
   const status = statusOf(source);
   const newestAt = Math.max(0, ...batches.map((batch) => batch.newestAt ?? 0));
-  const skipped = batches.reduce((sum, batch) => sum + batch.skippedRows, 0);
+  const skippedCount =
+    batches.length > 0
+      ? batches.reduce((sum, batch) => sum + batch.skippedRows, 0)
+      : source.skippedCount;
   const trouble = failure ?? (gap === 'loading' ? null : gap);
   const lines = [
     trouble && t('status.trouble', { reason: t(`gap.${trouble}`) }),
     dotted(
       checkedAt !== null && t('ring.checkedAt', { time: atTime(checkedAt) }),
-      batches.length > 0 && t('status.skipped', { count: skipped }),
+      skippedCount !== undefined && t('status.skipped', { count: skippedCount }),
     ),
     newestAt > 0 && t('ring.newest', { age: age(newestAt) }),
   ];

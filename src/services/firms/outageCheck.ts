@@ -1,0 +1,47 @@
+import { FINAL_AFTER, RING_MAX_AGE } from '@/constants/limits';
+import { type Availability, processingFor } from '@/models/coverage/availability';
+import { isYoungerThan } from '@/models/coverage/freshness';
+import { dayOf, startOf } from '@/models/days';
+import { ServiceFailure } from '@/models/failure';
+import { spansLiveWindow } from '@/models/fires/batch';
+
+import type { FireSource } from './fireSource';
+
+/**
+ * Rejects a live reply from a feed that has stopped delivering. FIRMS answers for such a feed with
+ * an empty table, which only the availability endpoint distinguishes from "no fires".
+ */
+export function withOutageCheck(firms: FireSource, clock: () => number): FireSource {
+  let cached: { requestedAt: number; availability: Promise<Availability | null> } | undefined;
+
+  function getAvailability(mapKey: string) {
+    if (!cached || !isYoungerThan(RING_MAX_AGE, cached.requestedAt, clock())) {
+      const availability = firms.availability(mapKey).catch(() => {
+        // A valid reply stands if this endpoint fails, and the next reply checks again.
+        cached = undefined;
+        return null;
+      });
+      cached = { requestedAt: clock(), availability };
+    }
+    return cached;
+  }
+
+  return {
+    ...firms,
+    async detections(request, signal) {
+      const { feed, days, via } = request;
+      const now = clock();
+      const reply = await firms.detections(request, signal);
+      const hasCurrentRows = (reply.newestAt ?? 0) >= startOf(dayOf(now - FINAL_AFTER));
+      if (via.kind !== 'area' || !spansLiveWindow(days, now) || hasCurrentRows) return reply;
+
+      const { requestedAt, availability } = getAvailability(via.mapKey);
+      const sources = await availability;
+      if (sources && !processingFor(sources, feed, dayOf(requestedAt - FINAL_AFTER))) {
+        cached = undefined;
+        throw new ServiceFailure('outage');
+      }
+      return reply;
+    },
+  };
+}
