@@ -4,6 +4,8 @@ import { MARK_COLORS, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import type { MarkSource } from '@/models/map/scene';
 
+import { pointPlate } from './map/sceneLook';
+
 export type MarkKind = MarkSource | 'perimeter' | 'older' | 'cluster';
 
 /** A map symbol at the size of a line of text. */
@@ -23,7 +25,7 @@ const useStyles = themedStyles((colors) => ({
   mark: { width: 16, height: 16, borderWidth: 1.5, borderColor: colors.outline },
   VIIRS: circle,
   MODIS: { borderRadius: 4, backgroundColor: colors.modis },
-  older: { ...circle, opacity: 0.5 },
+  older: { ...circle, backgroundColor: pointPlate({ source: 'VIIRS', older: true }).fill },
   cluster: { ...circle, width: 22, height: 22, borderWidth: 2.5, borderColor: colors.modis },
   hotspot: {
     width: 14,

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ToastManager, { Toast } from 'toastify-react-native';
 
 import { RADIUS, SIZE, SPACE, TEXT_SCALE } from '@/constants/theme';
@@ -52,7 +52,9 @@ export function Toasts() {
   });
   useEffect(() => void (notice && show(notice)), [notice]);
 
-  const bottomOffset = useScreenInsets().bottom + BOTTOM_OFFSET;
+  const { width, height } = useWindowDimensions();
+  // In landscape, BOTTOM_OFFSET would cover the map's messages.
+  const bottomOffset = useScreenInsets().bottom + (width > height ? SPACE.md : BOTTOM_OFFSET);
   return (
     <View style={useStyles().layer}>
       <ToastManager

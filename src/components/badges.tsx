@@ -1,3 +1,4 @@
+import { useFormat } from '@/hooks/useFormat';
 import { knownCount, type Verdict } from '@/models/coverage/verdict';
 import type { Instrument } from '@/models/fires/feeds';
 import { shortCount } from '@/models/map/markers';
@@ -14,9 +15,10 @@ const SOURCE_LOOKS = {
 } as const;
 
 export function SourceBadge({ source, size }: { source: Source; size?: number }) {
+  const { t } = useFormat();
   return (
     <Badge {...SOURCE_LOOKS[source]} size={size}>
-      {source}
+      {source === 'CWFIS' ? t('common.cwfis') : source}
     </Badge>
   );
 }

@@ -59,7 +59,9 @@ export const describePosition = (position: Position, format: Format) =>
 export function describeLandmark(position: Position, { t, offset }: Format): string | null {
   const landmark = landmarkFor(position);
   if (!landmark) return null;
-  const town = [landmark.name, landmark.region].filter(Boolean).join(', ');
+  // The gazetteer's region names are English. Only Canada's have translations.
+  const region = landmark.region && t(`regions.${landmark.region}`, landmark.region);
+  const town = [landmark.name, region].filter(Boolean).join(', ');
   // French elides "de" before a vowel.
   const context = /^[aeiouàâéèêîô]/i.test(town) ? 'vowel' : undefined;
   return landmark.km < IN_TOWN_KM

@@ -90,9 +90,9 @@ export const TYPE = {
 
 /** How far text follows the system's text size. */
 export const TEXT_SCALE = {
-  /** In a picture that others will see. */
+  /** In a badge or a shared image. */
   none: 1,
-  /** Inside a fixed shape, such as a badge or a tab. */
+  /** Inside a fixed shape, such as a tool or a tab. */
   tight: 1.15,
   /** On whatever cannot scroll away: bars over the map, and a sheet's header and footer. */
   pinned: 1.3,

@@ -11,6 +11,8 @@ import { type DistanceUnit, inUnit } from '@/models/units';
 
 const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 const DATE = { month: 'short', day: 'numeric' } as const;
+/** As in "17 h 05", which must not wrap. */
+const FRENCH_HOUR_SEPARATOR = ' h ';
 const DATE_STYLES = {
   clock: CLOCK,
   dated: { ...DATE, ...CLOCK },
@@ -36,7 +38,7 @@ export type Format = ReturnType<typeof createFormat>;
 export function createFormat(t: TFunction, locale: string, unit: DistanceUnit, now: number) {
   const formatters = formattersOf(locale);
   const date = (style: keyof typeof DATE_STYLES, time: number) =>
-    formatters.date(style).format(time);
+    formatters.date(style).format(time).replace(FRENCH_HOUR_SEPARATOR, '\u00a0h\u00a0');
   const number = (value: number, places = 0) => formatters.number(places).format(value);
   const rough = (value: number) => number(value, value < 10 ? 1 : 0);
   const distance = (km: number) => t('units.distance', { value: rough(inUnit(km, unit)), unit });

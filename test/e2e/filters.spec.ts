@@ -1,3 +1,4 @@
+import { getBounds } from './pages/locators';
 import { expect, test } from './support/fixtures';
 import { formatCount } from './support/format';
 import { filterByViewport } from './support/geometry';
@@ -30,4 +31,15 @@ test('the Filters button is marked until the filters are reset', async ({ app, f
   await app.pressButton('Apply');
   await app.map.expectCount(fireData.getLive());
   await expect(app.filters.changedIndicator).toBeHidden();
+});
+
+test('a vertical drag that starts on the slider leaves its value unchanged', async ({
+  app,
+  device,
+}) => {
+  const thumb = await getBounds(app.filters.modisSlider);
+
+  await device.swipe({ x: thumb.x + 150, y: thumb.y + 10 }, { x: 0, y: -60 });
+
+  await expect(app.filters.modisSlider).toHaveAttribute('aria-valuenow', '30');
 });

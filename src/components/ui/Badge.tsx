@@ -21,7 +21,7 @@ export function Badge({ fill = 'card', ink = 'muted', size = 46, children }: Pro
       {typeof children === 'string' ? (
         <Text
           color={ink}
-          maxFontSizeMultiplier={TEXT_SCALE.tight}
+          maxFontSizeMultiplier={TEXT_SCALE.none}
           style={[
             styles.text,
             { fontSize: Math.round(size * (children.length > 4 ? 0.23 : 0.34)) },

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     flexDirection: 'column',
+    justifyContent: 'flex-start',
     gap: SPACE.xxs,
     paddingVertical: SPACE.sm,
     paddingHorizontal: SPACE.xs,

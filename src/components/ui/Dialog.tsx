@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -37,6 +38,7 @@ export function Dialog({
 }: Props) {
   const { t } = useFormat();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -50,11 +52,16 @@ export function Dialog({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim} {...STOP_ESCAPE_PROPAGATION}>
         <ScrollView
-          style={{ marginTop: top, marginBottom: bottom }}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.stage}
+          contentContainerStyle={[
+            styles.container,
+            { paddingTop: top + SPACE.xs, paddingBottom: bottom + SPACE.xs },
+          ]}
         >
-          <Column gap="lg" style={styles.dialog}>
+          <Column
+            gap={isCompact ? 'sm' : 'lg'}
+            style={[styles.dialog, isCompact && styles.compactDialog]}
+          >
             <Column gap="sm">
               <Text role="heading" variant="title">
                 {title}
@@ -85,7 +92,7 @@ export function Dialog({
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   dialog: {
     width: '100%',
     maxWidth: 400,
@@ -95,5 +102,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.background,
   },
+  compactDialog: { paddingVertical: SPACE.md },
   choice: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -47,7 +47,7 @@ export function EmptyState({ icon, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
-  compact: { paddingVertical: SPACE.xs, paddingHorizontal: SPACE.sm },
+  compact: { paddingVertical: SPACE.sm },
   words: { gap: SPACE.xs, maxWidth: 340 },
   actions: { justifyContent: 'center', marginTop: SPACE.xs },
 });

@@ -10,7 +10,6 @@ import type { DataMarker } from './scene';
 
 /** Most hotspots repeat a detection, so singly they would only clutter a fire seen from afar. */
 const POINTS_FROM_ZOOM = 12;
-const NUMBERED_SIZE = 24;
 /** A diamond beside detections has no number, so that only one count is read. */
 const PLAIN_SIZE = 14;
 
@@ -40,7 +39,7 @@ export function createHotspotLayer(hotspots: readonly CanadaHotspot[]) {
       const isNear = ({ x, y }: { x: number; y: number }) =>
         Math.hypot(x - group.x, y - group.y) < CLUSTER_SPACING;
       const host = placed.find(isNear)?.marker;
-      if (!host && group.count > 1) return { ...diamond, size: NUMBERED_SIZE };
+      if (!host && group.count > 1) return diamond;
       if (host?.kind !== 'cluster') return { ...diamond, size: PLAIN_SIZE, text: '' };
       if (tagged.has(host)) return [];
       tagged.add(host);

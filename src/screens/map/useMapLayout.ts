@@ -23,6 +23,8 @@ const FULL_HEIGHT_SHEETS = new Set<Panel['kind']>(['filters', 'status']);
 /** Where the floating bars stand. With `toolsCovered`, a sheet has taken the toolbar's place. */
 export interface BarFrame extends Insets {
   toolsCovered: boolean;
+  /** Set when the bars are docked, and messages go beside them. */
+  messageSpan?: Pick<Insets, 'left' | 'right'>;
 }
 
 /** A view on a hidden tab measures as empty, which says nothing about its size. */
@@ -90,7 +92,13 @@ export function useMapLayout() {
 
   return {
     measure,
-    bars: { top: safe.top, bottom: floor, ...barSpan, toolsCovered } satisfies BarFrame,
+    bars: {
+      top: safe.top,
+      bottom: floor,
+      ...barSpan,
+      toolsCovered,
+      messageSpan: areBarsDocked ? { left, right } : undefined,
+    } satisfies BarFrame,
     listInsets: {
       top,
       right,

@@ -14,26 +14,28 @@ import { useViewMessage } from '../useViewMessage';
 import { useViewAnswer } from '../ViewAnswer';
 import { seeThrough } from './BarColumn';
 
-/** `withNotes` adds the messages that wait to be dismissed. */
-export const MapMessages = memo(function MapMessages({ withNotes }: { withNotes: boolean }) {
+/** An open sheet leaves space for one message only. */
+export const MapMessages = memo(function MapMessages({ isSheetOpen }: { isSheetOpen: boolean }) {
   return (
     <Column gap="sm" style={seeThrough}>
-      <AboutView />
-      {withNotes && <Note />}
+      <ViewMessages isSheetOpen={isSheetOpen} />
+      {!isSheetOpen && <Note />}
     </Column>
   );
 });
 
-function AboutView() {
+function ViewMessages({ isSheetOpen }: { isSheetOpen: boolean }) {
   const { t } = useFormat();
   const message = useViewMessage();
-  const crowded = useViewAnswer().count > CLUSTERS_ONLY_ABOVE;
+  const showsClustersOnly = useViewAnswer().count > CLUSTERS_ONLY_ABOVE;
   return (
     <>
       {message && (
         <Message icon={message.icon} lines={[message.text, message.note]} action={message.action} />
       )}
-      {crowded && <Message icon="magnify" lines={[t('map.zoomIn')]} />}
+      {showsClustersOnly && !(message && isSheetOpen) && (
+        <Message icon="information-outline" lines={[t('map.zoomIn')]} />
+      )}
     </>
   );
 }

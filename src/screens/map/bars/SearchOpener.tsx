@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSavedPlaceAt } from '@/hooks/useSavedPlaces';
 import { useStores } from '@/hooks/useStores';
 import type { PanelOf } from '@/models/panels';
@@ -18,12 +19,13 @@ import { useStepBack } from '../sheets/useStepBack';
 export const SearchOpener = memo(function SearchOpener() {
   const { t } = useFormat();
   const { startSearch } = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   return (
     <Glass style={styles.field}>
       <Touchable testID="search-open" onPress={startSearch} style={[styles.target, styles.padded]}>
         <Icon name="magnify" color="muted" size={24} />
         <Text color="muted" numberOfLines={1} style={styles.text}>
-          {t('search.prompt')}
+          {t(isCompact ? 'search.shortPrompt' : 'search.prompt')}
         </Text>
       </Touchable>
     </Glass>

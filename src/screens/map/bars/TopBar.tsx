@@ -20,19 +20,27 @@ export function TopBar({ frame, onLayout }: { frame: BarFrame } & Pick<ViewProps
   const isBrowsing = !needsMap(stack) || !frame.toolsCovered;
   const canShowSearch = !useIsCompactLayout() || !frame.toolsCovered;
 
+  const messages = !listed && (!top || top.kind === 'history') && (
+    <MapMessages isSheetOpen={top !== undefined} />
+  );
   return (
-    <BarColumn at={{ top: frame.top, left: frame.left, right: frame.right }}>
-      <Column gap="xs" style={[styles.bar, seeThrough]} onLayout={onLayout}>
-        {top?.kind === 'place' ? (
-          <PlaceField panel={top} />
-        ) : (
-          isBrowsing && canShowSearch && <SearchOpener />
-        )}
-        {isBrowsing && <StatusPill />}
-        <HistoryBanner />
-      </Column>
-      {!listed && (!top || top.kind === 'history') && <MapMessages withNotes={!top} />}
-    </BarColumn>
+    <>
+      <BarColumn at={{ top: frame.top, left: frame.left, right: frame.right }}>
+        <Column gap="xs" style={[styles.bar, seeThrough]} onLayout={onLayout}>
+          {top?.kind === 'place' ? (
+            <PlaceField panel={top} />
+          ) : (
+            isBrowsing && canShowSearch && <SearchOpener />
+          )}
+          {isBrowsing && <StatusPill />}
+          <HistoryBanner />
+        </Column>
+        {!frame.messageSpan && messages}
+      </BarColumn>
+      {frame.messageSpan && (
+        <BarColumn at={{ top: frame.top + SPACE.md, ...frame.messageSpan }}>{messages}</BarColumn>
+      )}
+    </>
   );
 }
 

@@ -27,5 +27,5 @@ export function Facts({ facts }: { facts: Fact[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
-  fact: { width: '50%', paddingRight: SPACE.sm },
+  fact: { width: '50%', paddingRight: SPACE.md },
 });
