@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import type { Box } from '@/models/geo/box';
+import { type Box, boxOf } from '@/models/geo/box';
 import {
   type Camera,
+  centreOn,
   fitBox,
   type Insets,
   isSameCamera,
@@ -72,6 +73,20 @@ export function createCameraStore(home: Box) {
         if (!subject && store.getState().size === size)
           store.setState({ viewport, target: viewport && { ...viewport } });
       };
+    },
+
+    /** Keeps the centre of the uncovered area centred through layout changes, unless a subject is set. */
+    lockVisibleCentre(): void {
+      const { viewport, covered: insets } = store.getState();
+      if (!viewport || subject) return;
+      const mirroredInsets = {
+        top: insets.bottom,
+        right: insets.left,
+        bottom: insets.top,
+        left: insets.right,
+      };
+      const visibleCentre = centreOn(viewport, viewport.zoom, mirroredInsets);
+      subject = { box: boxOf([visibleCentre]), maxZoom: viewport.zoom };
     },
 
     /** Leaves the map where it is when the subject's sheet goes away. */

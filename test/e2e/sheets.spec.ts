@@ -1,6 +1,7 @@
 import { getBounds, getButton, getRadio, getSwitch } from './pages/locators';
 import { JASPER } from './support/fireData';
 import { expect, test, WITH_ANIMATIONS } from './support/fixtures';
+import { projectToScreen } from './support/geometry';
 
 test.use(WITH_ANIMATIONS);
 test.beforeEach(({ app }) => app.launch());
@@ -43,4 +44,22 @@ test('Escape in a dialog leaves the sheet under it open', async ({ app, page }) 
 
   await expect(app.places.form).toBeHidden();
   await expect(app.report.sheet).toBeVisible();
+});
+
+test('Layers shifts the map above its sheet, and back on closing', async ({ app, page }) => {
+  const initialViewport = await app.map.getViewport();
+  // A taller sheet first: its height must not affect the next one.
+  await app.filters.open();
+  await app.closeSheet();
+
+  await app.layers.open();
+  await expect(async () => {
+    const { y } = projectToScreen(await app.map.getViewport(), JASPER);
+    expect(y).toBeLessThan((await getBounds(page.getByRole('dialog'))).top - 50);
+  }).toPass();
+
+  await app.closeSheet();
+  await expect
+    .poll(async () => (await app.map.getViewport()).lat)
+    .toBeCloseTo(initialViewport.lat, 0);
 });

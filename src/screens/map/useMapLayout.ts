@@ -16,7 +16,7 @@ const MAP_SHARE = 0.2;
 /** A sheet that holds a list keeps one height, however long the list is. */
 const LIST_SHARE = 0.58;
 
-/** These use `useKeepCentreVisible`, which slides unrelated regions under the sheet. */
+/** The user watches the map while these are open, so it shifts to stay centred above them. */
 const RECENTRING_SHEETS = new Set<Panel['kind']>(['history', 'layers']);
 const FULL_HEIGHT_SHEETS = new Set<Panel['kind']>(['filters', 'status']);
 
@@ -76,6 +76,8 @@ export function useMapLayout() {
 
   const hiddenHeight = isRecentred && sheetWidth === width ? floor : 0;
   const isMeasured = width > 0 && topBar !== null && bottomBar > 0;
+  // Must run before `setLayout`, while the camera still has the previous insets.
+  useLayoutEffect(() => camera.lockVisibleCentre(), [camera, isRecentred]);
   useLayoutEffect(() => {
     if (isMeasured) camera.setLayout({ width, height }, { top, right, bottom, left }, hiddenHeight);
   }, [camera, isMeasured, width, height, top, right, bottom, left, hiddenHeight]);

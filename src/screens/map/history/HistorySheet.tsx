@@ -21,7 +21,6 @@ import { daysOf, type HistoryMode } from '@/models/history/viewMode';
 
 import { describeCount } from '../bars/CountPill';
 import { SheetFrame } from '../sheets/SheetFrame';
-import { useKeepCentreVisible } from '../sheets/useKeepCentreVisible';
 import { useViewAnswer } from '../ViewAnswer';
 import { MonthPicker } from './MonthPicker';
 
@@ -34,7 +33,6 @@ export function HistorySheet() {
   const viewMode = useSettings((settings) => settings.viewMode);
   const playing = useHistory(({ playingDay }) => playingDay !== null);
   const chosen = viewMode.mode === 'history' ? viewMode : null;
-  useKeepCentreVisible();
   return (
     <SheetFrame
       title={t('tools.history')}

@@ -17,7 +17,6 @@ import standardDark from '@assets/base-maps/standard-dark.png';
 import standardLight from '@assets/base-maps/standard-light.png';
 
 import { SheetFrame } from './SheetFrame';
-import { useKeepCentreVisible } from './useKeepCentreVisible';
 
 const LAYERS = [
   { setting: 'canadaHotspots', mark: 'hotspot' },
@@ -33,7 +32,6 @@ export function LayersSheet() {
   const { t } = useFormat();
   const { settings } = useStores();
   const chosen = useSettings((state) => state);
-  useKeepCentreVisible();
   return (
     <SheetFrame title={t('tools.layers')}>
       <Card gap="md">
