@@ -20,6 +20,7 @@ test('the map counts the 2023-08-01 world file correctly over Canada', async ({
   const detections = await app.map.expectCount(fireData.getLive());
 
   expect(detections.length).toBeGreaterThan(1000);
+  await expect(app.getText('detections · last 24 h')).toBeVisible();
   await waitUntilStable(page, false);
   await page.screenshot({ path: 'build/screenshots/recorded/canada-2023-08-01.png' });
 });

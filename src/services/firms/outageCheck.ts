@@ -1,11 +1,14 @@
 import { FINAL_AFTER, RING_MAX_AGE } from '@/constants/limits';
-import { type Availability, processingFor } from '@/models/coverage/availability';
+import type { Availability } from '@/models/coverage/availability';
 import { isYoungerThan } from '@/models/coverage/freshness';
 import { dayOf, startOf } from '@/models/days';
 import { ServiceFailure } from '@/models/failure';
 import { spansLiveWindow } from '@/models/fires/batch';
 
 import type { FireSource } from './fireSource';
+
+/** The latest day for which a working feed has rows at `time`. */
+const getExpectedDay = (time: number) => dayOf(time - FINAL_AFTER);
 
 /**
  * Rejects a live reply from a feed that has stopped delivering. FIRMS answers for such a feed with
@@ -32,12 +35,13 @@ export function withOutageCheck(firms: FireSource, clock: () => number): FireSou
       const { feed, days, via } = request;
       const now = clock();
       const reply = await firms.detections(request, signal);
-      const hasCurrentRows = (reply.newestAt ?? 0) >= startOf(dayOf(now - FINAL_AFTER));
+      const hasCurrentRows = (reply.newestAt ?? 0) >= startOf(getExpectedDay(now));
       if (via.kind !== 'area' || !spansLiveWindow(days, now) || hasCurrentRows) return reply;
 
       const { requestedAt, availability } = getAvailability(via.mapKey);
       const sources = await availability;
-      if (sources && !processingFor(sources, feed, dayOf(requestedAt - FINAL_AFTER))) {
+      const expectedDay = getExpectedDay(requestedAt);
+      if (sources?.every((source) => source.feed !== feed || source.last < expectedDay)) {
         cached = undefined;
         throw new ServiceFailure('outage');
       }
