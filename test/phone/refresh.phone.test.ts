@@ -15,7 +15,7 @@ import {
   queryViews,
 } from '../support/phoneApp';
 
-const getRefreshButton = () => screen.getByLabelText('Refresh');
+const getRefreshButton = () => screen.getByRole('button', { name: 'Refresh' });
 const isInside = (view, outer) => Boolean(view) && (view === outer || isInside(view.parent, outer));
 const describeViews = (list) =>
   list.map(({ type, props }) => props.testID ?? props.accessibilityLabel ?? type);

@@ -30,7 +30,7 @@ export function RefreshTool() {
     <Tool
       name={t('tools.refresh')}
       icon="refresh"
-      caption={waiting ? countdown(remaining) : undefined}
+      countdown={waiting ? countdown(remaining) : undefined}
       busy={refreshing}
       disabled={waiting || refreshing}
       onPress={refresh.refresh}

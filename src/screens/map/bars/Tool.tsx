@@ -10,31 +10,39 @@ import { themedStyles } from '@/hooks/useTheme';
 interface Props extends TouchableProps {
   name: string;
   icon: IconName;
-  /** Shown in place of the name. */
-  caption?: string;
+  /** Shown in place of the icon. */
+  countdown?: string;
   active?: boolean;
   busy?: boolean;
   /** What the dot on the icon means. Without it there is no dot. */
   mark?: string;
 }
 
-export function Tool({ name, icon, caption, active, busy, mark, ...props }: Props) {
+export function Tool({ name, icon, countdown, active, busy, mark, ...props }: Props) {
   const styles = useStyles();
   const color = active ? 'accent' : props.disabled ? 'muted' : 'text';
+  const symbol = countdown ? (
+    <Text aria-hidden variant="heading" color={color} maxFontSizeMultiplier={TEXT_SCALE.tight}>
+      {countdown}
+    </Text>
+  ) : (
+    <Icon name={icon} color={color} />
+  );
   return (
     <Touchable
-      aria-label={name}
+      // A label must include all visible text (WCAG 2.5.3), so the countdown state has none.
+      aria-label={countdown ? undefined : name}
       aria-busy={busy}
-      accessibilityHint={mark ?? caption}
+      accessibilityHint={mark ?? countdown}
       {...props}
       style={styles.tool}
     >
       <View style={styles.icon}>
-        {busy ? <Spinner /> : <Icon name={icon} color={color} />}
+        {busy ? <Spinner /> : symbol}
         {mark && <View testID="tool-mark" style={styles.mark} />}
       </View>
       <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={TEXT_SCALE.tight}>
-        {caption ?? name}
+        {name}
       </Text>
     </Touchable>
   );
@@ -44,8 +52,6 @@ const useStyles = themedStyles((colors) => ({
   tool: {
     flexGrow: 1,
     flexShrink: 1,
-    // As wide as most names, so that the countdown does not shift its neighbours.
-    minWidth: 50,
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: SPACE.sm,
