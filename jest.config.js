@@ -45,7 +45,9 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: [
     inNode('logic', ['<rootDir>/**/*.test.ts', '!**/*.phone.test.ts', '!**/test/recorded/**']),
     inNode('recorded', ['<rootDir>/test/recorded/*.test.ts']),

@@ -12,6 +12,8 @@ const isInsideGeometry = ({ lat, lon }, { type, coordinates }) =>
   );
 
 test.describe('near Jasper', () => {
+  test.use({ withBaseMap: true });
+
   test.beforeEach(async ({ app }) => {
     await app.launch();
     await app.search.openReport(JASPER);

@@ -4,7 +4,7 @@ import { expect, test } from '../e2e/support/fixtures';
 
 const { rings } = readExpected();
 
-test.use({ startTime: rings.liveWindowEnd });
+test.use({ startTime: rings.liveWindowEnd, withBaseMap: true });
 
 test.beforeEach(async ({ app, fireData }) => {
   fireData.replayFiles({ modis: readRecorded('firms', rings.file) });

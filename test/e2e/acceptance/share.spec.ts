@@ -6,7 +6,7 @@ import { expect, test, WITH_ANIMATIONS } from '../support/fixtures';
 import { formatCoordinates, formatUtc } from '../support/format';
 import { countMatchingPixels, readPixels } from '../support/pixels';
 
-test.use(WITH_ANIMATIONS);
+test.use({ ...WITH_ANIMATIONS, withBaseMap: true });
 
 const COLORS = PALETTES.light;
 /** The map snapshot fills the top of the card, centred on the detection. */

@@ -9,18 +9,15 @@ export function createRingReport(page: Page) {
   const sheet = page.getByRole('dialog').filter({ has: summary });
   const rows = getVisible(page, 'detection-row');
 
-  /** Scrolls the last mounted row into view, and returns each mounted row's offset and title. */
-  const readRowsAndScroll = () =>
-    rows.evaluateAll((elements: HTMLElement[]) => {
-      const listTop = document
-        .querySelector('[data-testid="place-summary"]')!
-        .getBoundingClientRect().y;
-      const entries = elements.map((row): [number, string] => [
-        Math.round(row.getBoundingClientRect().y - listTop),
-        row.innerText.split('\n')[0]!,
-      ]);
-      elements.at(-1)?.scrollIntoView({ block: 'nearest' });
-      return entries;
+  /** Returns the titles of the rows mounted since the last call, and scrolls to the last of them. */
+  const readNewTitles = () =>
+    sheet.evaluate((element) => {
+      const newRows = [
+        ...element.querySelectorAll<HTMLElement>('[data-testid="detection-row"]:not([data-read])'),
+      ];
+      for (const row of newRows) row.dataset.read = '';
+      newRows.at(-1)?.scrollIntoView({ block: 'nearest' });
+      return newRows.map((row) => row.innerText.split('\n')[0]!);
     });
 
   return {
@@ -40,12 +37,12 @@ export function createRingReport(page: Page) {
 
     /** Scrolls through the virtualised list until it has seen `rowCount` rows. */
     async readAllTitles(rowCount: number) {
-      const titlesByOffset = new Map<number, string>();
+      const titles: string[] = [];
       await expect(async () => {
-        for (const [offset, title] of await readRowsAndScroll()) titlesByOffset.set(offset, title);
-        expect(titlesByOffset.size).toBeGreaterThanOrEqual(rowCount);
+        titles.push(...(await readNewTitles()));
+        expect(titles.length).toBeGreaterThanOrEqual(rowCount);
       }).toPass();
-      return [...titlesByOffset].sort(([a], [b]) => a - b).map(([, title]) => title);
+      return titles;
     },
   };
 }

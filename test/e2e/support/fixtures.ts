@@ -12,6 +12,7 @@ interface Fixtures {
   startTime: string;
   /** Multiplies the number of random fires. The fires near Jasper exist at any density. */
   density: number;
+  withBaseMap: boolean;
   clock: Clock;
   server: Awaited<ReturnType<typeof serveApp>>;
   fireData: FireData;
@@ -30,12 +31,13 @@ export const test = base.extend<Fixtures>({
   // the next 20 minutes, so counts do not depend on a test's duration.
   startTime: ['2026-08-12T14:00:00Z', { option: true }],
   density: [0, { option: true }],
+  withBaseMap: [false, { option: true }],
 
   clock: async ({ context, startTime }, provide) => provide(await installClock(context, startTime)),
 
-  async server({ context, clock, density }, provide) {
+  async server({ context, clock, density, withBaseMap }, provide) {
     const consoleErrors = collectConsoleErrors(context);
-    const server = await serveApp({ now: clock.now, density });
+    const server = await serveApp({ now: clock.now, density, withBaseMap });
     await provide(server);
     expect.soft(consoleErrors, 'console errors and warnings').toEqual([]);
     await server.close();
