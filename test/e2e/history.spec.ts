@@ -15,6 +15,7 @@ test.describe('with February loaded', () => {
       [2, 3, 4, 5, 6].flatMap((day) => createDetections(`2026-02-0${day}`, day)),
     );
     await app.launch();
+    await app.zoomTo(JASPER);
     await app.history.open();
     await app.history.selectMonth('Feb 2026');
     await expect(app.map.count).toHaveText('20');

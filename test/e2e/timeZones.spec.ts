@@ -45,6 +45,7 @@ for (const { name, timezoneId, startTime, ...testCase } of CASES) {
         testCase.boundaryTimes.map((time, index) => ({ ...moveNorth(JASPER, index), time })),
       );
       await app.launch();
+      await app.zoomTo(JASPER);
 
       await history.open();
       await expect(history.banner).toContainText(`Viewing ${testCase.currentMonth.name}`);

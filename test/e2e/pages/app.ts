@@ -11,6 +11,7 @@ import { createSettingsScreen } from './settings';
 import { createFiltersSheet, createHistorySheet, createLayersSheet } from './toolSheets';
 import type { Clock } from '../support/clock';
 import type { Device } from '../support/device';
+import type { Position } from '../support/geometry';
 import type { Network } from '../support/network';
 
 interface Dependencies {
@@ -42,6 +43,8 @@ export async function createApp({ page, device, clock, network, origin }: Depend
   }
 
   const map = createMapScreen(page, device);
+  const search = createSearchScreen(page);
+  const report = createRingReport(page);
   const toasts = await recordTexts('[role="alert"]');
 
   return {
@@ -52,10 +55,10 @@ export async function createApp({ page, device, clock, network, origin }: Depend
     filters: createFiltersSheet(page),
     layers: createLayersSheet(page),
     history: createHistorySheet(page, device),
-    report: createRingReport(page),
+    report,
     detail: createDetailSheet(page, clock),
     draft: createShareDraft(page),
-    search: createSearchScreen(page),
+    search,
     places: createPlacesScreen(page, device),
     settings: createSettingsScreen(page),
 
@@ -66,6 +69,10 @@ export async function createApp({ page, device, clock, network, origin }: Depend
       await map.canvas.waitFor();
       await map.count.filter({ hasNotText: '…' }).waitFor();
       await network.waitForIdle();
+    },
+    async zoomTo(position: Position) {
+      await search.openReport(position);
+      await report.close();
     },
     getText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
     pressButton: (name: string | RegExp) => getButton(page, name).click(),

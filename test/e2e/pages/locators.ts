@@ -23,6 +23,7 @@ export const getBounds = (locator: Locator): Promise<DOMRect> =>
 
 /** The first line of text in each row. */
 export async function getRowTitles(rows: Locator): Promise<string[]> {
+  await rows.first().waitFor();
   return (await rows.allInnerTexts()).map((text) => /.*[\p{L}\d].*/u.exec(text)![0]);
 }
 
