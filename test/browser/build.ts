@@ -6,15 +6,10 @@ export const WEB_BUILD = path.resolve(process.env.WEB_BUILD_DIR ?? 'build/web');
 
 /** Builds the dev entry in production mode. `minify` doubles the time of a cold build. */
 export default function buildForBrowser({ minify = false } = {}): void {
-  const args = [
-    'export',
-    'dev',
-    '--platform=web',
-    `--output-dir=${WEB_BUILD}`,
-    `--max-workers=${availableParallelism()}`,
-  ];
-  if (!minify) args.push('--no-minify');
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  // The CLI ignores a project directory that directly follows a boolean flag.
+  const args = ['export', ...(minify ? [] : ['--no-minify']), '--platform', 'web'];
+  args.push('--max-workers', String(availableParallelism()), '--output-dir', WEB_BUILD);
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args, 'dev'], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
