@@ -1,10 +1,11 @@
+import { captureRef } from 'react-native-view-shot';
+import { createStore, useStore } from 'zustand';
+
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 import type { Draft, ShareChannel, Sharing } from '@/services/device/sharing';
-import { captureRef } from 'react-native-view-shot';
-import { createStore, useStore } from 'zustand';
 
 const TITLES = {
   sheet: 'Share sheet',
