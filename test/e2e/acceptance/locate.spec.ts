@@ -36,7 +36,5 @@ test('Acceptance check 9: location permission granted', async ({ app, device, fi
   await expect(map.accuracyCircle).toHaveAttribute('data-radius-km', '0.4');
   await expect(map.ring).toHaveAttribute('data-radius-km', '50');
   await report.expectCount(nearby, '50 km');
-  expect(await report.readAllTitles(nearby.length)).toEqual(
-    nearby.map((detection) => formatOffset(USER_POSITION, detection)),
-  );
+  await report.expectRowTitles(nearby.map((detection) => formatOffset(USER_POSITION, detection)));
 });

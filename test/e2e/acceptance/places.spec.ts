@@ -30,9 +30,7 @@ test('Acceptance check 6: search a place', async ({ app, fireData }) => {
     expect(ring.bottom).toBeLessThan((await getBounds(report.sheet)).top);
   }).toPass();
   await report.expectCount(nearby);
-  expect(await report.readAllTitles(nearby.length)).toEqual(
-    nearby.map((detection) => formatOffset(JASPER, detection)),
-  );
+  await report.expectRowTitles(nearby.map((detection) => formatOffset(JASPER, detection)));
 });
 
 test('Acceptance check 7: save and delete a place', async ({ app, page, fireData }) => {
