@@ -69,14 +69,14 @@ export function createDemands(stores: CoreStores, clock: () => number) {
     // A live view asks for itself too: without a key, open sea is fetched only when it is alone.
     const fetching = [ring(urgency), fires.ensure([...cells], LIVE, urgency), view(urgency)];
     void fires.restore(rings, lastDays(RECENT_DAYS, clock()));
+    // Saved places report cached perimeters even when the layer is not fetched.
+    if (touchesCanada(places.getState().saved.flatMap(cellsOfRing)))
+      void perimeters.restoreFromCache();
     return (await Promise.all(fetching)).flat();
   }
 
   async function canada(urgency: Urgency): Promise<Attempt[]> {
     const { country, canadaHotspots, canadaPerimeters } = settings.getState();
-    // Saved places report cached perimeters even when the layer is not fetched.
-    if (touchesCanada(places.getState().saved.flatMap(cellsOfRing)))
-      void perimeters.restoreFromCache();
     if (country.code !== 'CAN' && !touchesCanada(getViewCellsToFetch())) return [];
     const fetching = [
       canadaHotspots ? hotspots.ensure(urgency) : [],

@@ -4,14 +4,13 @@ import { SECOND } from '@/constants/time';
 import { getButton } from './pages/locators';
 import { expect, test } from './support/fixtures';
 import { moveNorth } from './support/geometry';
-import { countMatchingPixels, readPixels } from './support/pixels';
+import { CARD_MAP_HEIGHT, countMatchingPixels, readPixels } from './support/pixels';
 
 const DETECTION = { lat: 51.23456, lon: -116.98765, time: '2026-08-11T21:42Z', confidence: 'h' };
 const SHARE_TEXT = [
   'Satellite fire detection (VIIRS, high confidence) at 51.23456, -116.98765 on 2026-08-11 21:42 UTC.',
   'https://www.google.com/maps/search/?api=1&query=51.23456%2C-116.98765',
 ].join('\n');
-const CARD_MAP_HEIGHT = 240;
 
 test.beforeEach(async ({ app, fireData }) => {
   fireData.setDetections([DETECTION]);

@@ -56,6 +56,21 @@ export interface Scope {
   maxAge: number;
 }
 
+/** True if, in some cell, every feed of one instrument is absent. One absent feed is no gap. */
+function hasAbsentInstrument(
+  feeds: readonly Feed[],
+  batchesByFeed: (readonly (Batch | undefined)[])[],
+  cells: readonly Cell[],
+): boolean {
+  return Array.from(new Set(feeds.map(instrumentOf))).some((instrument) => {
+    const instrumentBatches = batchesByFeed.filter(
+      (_, index) => instrumentOf(feeds[index]!) === instrument,
+    );
+    const isAbsent = (cell: Cell) => instrumentBatches.every((batchAt) => batchAt[cell]?.absent);
+    return cells.some((cell) => instrumentBatches[0]![cell]?.absent && isAbsent(cell));
+  });
+}
+
 export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Scope): Coverage {
   const gaps = new Set<GapReason>();
   const missing = new Set<Feed>();
@@ -103,18 +118,7 @@ export function coverageOf(ledger: Ledger, { cells, period, feeds, maxAge }: Sco
         previous = cell;
       }
     });
-    // One absent feed is no gap. An instrument whose feeds are all absent is.
-    for (const instrument of new Set(feeds.map(instrumentOf))) {
-      const instrumentBatches = batchesByFeed.filter(
-        (_, index) => instrumentOf(feeds[index]!) === instrument,
-      );
-      const isAbsent = (cell: Cell) => instrumentBatches.every((batchAt) => batchAt[cell]?.absent);
-      if (
-        hasAbsentBatch &&
-        cells.some((cell) => instrumentBatches[0]![cell]?.absent && isAbsent(cell))
-      )
-        gaps.add('noData');
-    }
+    if (hasAbsentBatch && hasAbsentInstrument(feeds, batchesByFeed, cells)) gaps.add('noData');
   }
 
   const checkedAt = oldest === Infinity ? null : oldest;

@@ -4,13 +4,11 @@ import { getDialog } from '../pages/locators';
 import { JASPER } from '../support/fireData';
 import { expect, test, WITH_ANIMATIONS } from '../support/fixtures';
 import { formatCoordinates, formatUtc } from '../support/format';
-import { countMatchingPixels, readPixels } from '../support/pixels';
+import { CARD_MAP_HEIGHT, countMatchingPixels, readPixels } from '../support/pixels';
 
 test.use({ ...WITH_ANIMATIONS, withBaseMap: true });
 
 const COLORS = PALETTES.light;
-/** The map snapshot fills the top of the card, centred on the detection. */
-const MAP_HEIGHT = 240;
 
 test('Acceptance check 11: share a detection', async ({ app, page, fireData }) => {
   const [detection] = fireData.getLiveNear(JASPER);
@@ -27,14 +25,14 @@ test('Acceptance check 11: share a detection', async ({ app, page, fireData }) =
       `at ${formatCoordinates(detection)} on ${formatUtc(detection.seenAt)} UTC.`,
   );
   const card = await app.draft.decodeImage();
-  const mapPixels = readPixels(card, { height: MAP_HEIGHT });
+  const mapPixels = readPixels(card, { height: CARD_MAP_HEIGHT });
   const centrePixels = readPixels(card, {
     x: card.width / 2 - 2,
-    y: MAP_HEIGHT / 2 - 2,
+    y: CARD_MAP_HEIGHT / 2 - 2,
     width: 4,
     height: 4,
   });
-  const captionPixels = readPixels(card, { y: MAP_HEIGHT });
+  const captionPixels = readPixels(card, { y: CARD_MAP_HEIGHT });
   expect(new Set(mapPixels).size, 'distinct colours in the map').toBeGreaterThan(100);
   expect(countMatchingPixels(mapPixels, COLORS.land)).toBeGreaterThan(mapPixels.length / 4);
   expect(countMatchingPixels(centrePixels, isModis ? COLORS.modis : COLORS.viirs)).toBe(

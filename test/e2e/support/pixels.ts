@@ -1,5 +1,8 @@
 import type { PNG } from 'pngjs';
 
+/** The map snapshot fills the top of the share card, centred on the detection. */
+export const CARD_MAP_HEIGHT = 240;
+
 /** Per channel, out of 255. */
 const COLOR_TOLERANCE = 12;
 
